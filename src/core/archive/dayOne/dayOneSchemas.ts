@@ -1,0 +1,89 @@
+import { z } from 'zod';
+
+/** Day One omits fields freely, and one malformed field must not cost the entry its text. */
+function createLenientSchema<Schema extends z.ZodType>(schema: Schema) {
+  return schema.optional().catch(undefined);
+}
+
+const optionalString = createLenientSchema(z.string());
+const optionalNumber = createLenientSchema(z.number());
+const optionalBoolean = createLenientSchema(z.boolean());
+const optionalTimestamp = createLenientSchema(
+  z.iso.datetime({ offset: true }).transform((isoString) => Date.parse(isoString)),
+);
+
+const mediaItemSchema = z.object({
+  identifier: optionalString,
+  md5: optionalString,
+  orderInEntry: optionalNumber,
+  filename: optionalString,
+  pdfName: optionalString,
+});
+
+const mediaListSchema = z.array(mediaItemSchema.catch({})).catch([]);
+
+const locationSchema = z.object({
+  latitude: createLenientSchema(z.number().min(-90).max(90)),
+  longitude: createLenientSchema(z.number().min(-180).max(180)),
+  userLabel: optionalString,
+  placeName: optionalString,
+  localityName: optionalString,
+  country: optionalString,
+  timeZoneName: optionalString,
+});
+
+export const dayOneEntrySchema = z.object({
+  uuid: optionalString,
+  creationDate: optionalTimestamp,
+  modifiedDate: optionalTimestamp,
+  timeZone: optionalString,
+  text: optionalString,
+  richText: optionalString,
+  tags: z.array(z.coerce.string()).catch([]),
+  location: createLenientSchema(locationSchema),
+  photos: mediaListSchema,
+  videos: mediaListSchema,
+  audios: mediaListSchema,
+  pdfAttachments: mediaListSchema,
+});
+
+export const dayOneJournalSchema = z.object({
+  metadata: createLenientSchema(z.object({})),
+  entries: z.array(z.unknown()),
+});
+
+const lineAttributesSchema = z.object({
+  header: optionalNumber,
+  listStyle: optionalString,
+  listIndex: optionalNumber,
+  indentLevel: createLenientSchema(z.int().min(0).max(20)),
+  checked: optionalBoolean,
+  quote: optionalBoolean,
+});
+
+const richTextNodeSchema = z.object({
+  text: z.string().optional(),
+  attributes: createLenientSchema(
+    z.object({
+      bold: optionalBoolean,
+      italic: optionalBoolean,
+      underline: optionalBoolean,
+      strikethrough: optionalBoolean,
+      linkURL: optionalString,
+      line: createLenientSchema(lineAttributesSchema),
+    }),
+  ),
+  embeddedObjects: z.array(z.object({ type: z.string(), identifier: optionalString })).optional(),
+});
+
+/** Real exports name the array `contents`; the vendor's documentation names it `nodes`. */
+export const richTextSchema = z.union([
+  z.object({ contents: z.array(richTextNodeSchema) }).transform(({ contents }) => contents),
+  z.object({ nodes: z.array(richTextNodeSchema) }).transform(({ nodes }) => nodes),
+]);
+
+export type DayOneEntry = z.infer<typeof dayOneEntrySchema>;
+export type DayOneLocation = z.infer<typeof locationSchema>;
+export type DayOneMediaItem = z.infer<typeof mediaItemSchema>;
+export type LineAttributes = z.infer<typeof lineAttributesSchema>;
+export type RichTextNode = z.infer<typeof richTextNodeSchema>;
