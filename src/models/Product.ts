@@ -14,6 +14,8 @@ export type ProPlan = (typeof PRO_PLANS)[number];
 
 export type CreditPack = (typeof CREDIT_PACKS)[number];
 
+export type ProductId = (ProPlan | CreditPack)['productId'];
+
 export const PRODUCT_IDS = [...PRO_PLANS, ...CREDIT_PACKS].map(({ productId }) => productId);
 
 export function findProPlan(productId: string): ProPlan | undefined {
