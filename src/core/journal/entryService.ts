@@ -1,0 +1,118 @@
+import { v4 as createUuid } from 'uuid';
+
+import {
+  EMPTY_CONTENT,
+  type Entry,
+  type EntryContent,
+  FREE_ENTRIES_PER_DAY,
+} from '../../models/Entry';
+import type { Timestamp } from '../../models/Time';
+import { AppError } from '../errors';
+import type { Database, SqlReader } from '../storage/database';
+import type { TimeService } from '../time/timeService';
+import { fixDayLockAt } from './dayRepository';
+import { assertContentLimits, isContentEmpty, isSameContent } from './entryContent';
+import { authorizeEdit } from './entryLock';
+import {
+  createNotFoundError,
+  findEntry,
+  getVisibleEntry,
+  listDayEntries,
+  saveLocalEntry,
+} from './entryRepository';
+import { createDeletedEntry, createEditedEntry } from './entryVersions';
+import { getNextAddedAt } from './erasure';
+import { resolveToday, type Today } from './today';
+
+/** `startedAt` is when the user began the edit, and defaults to now. See `authorizeEdit`. */
+export interface EntryService {
+  /** Rejects with DAY_CLOSED, then FREE_LIMIT_REACHED. A draft exists only in memory. */
+  createDraft(): Promise<Entry>;
+  /** Saves an edit of `baseEntry`, which is a draft or the version that the user was editing. */
+  saveContent(baseEntry: Entry, content: EntryContent, startedAt?: Timestamp): Promise<Entry>;
+  deleteEntry(entryId: string, startedAt?: Timestamp): Promise<Entry>;
+}
+
+interface EntryServiceOptions {
+  database: Database;
+  time: TimeService;
+  deviceId: string;
+  isPro(): boolean;
+}
+
+export function createEntryService(options: EntryServiceOptions): EntryService {
+  const { database, time, deviceId } = options;
+
+  async function assertAcceptsEntry(reader: SqlReader, today: Today, now: Timestamp) {
+    if (now >= today.lockAt) {
+      throw new AppError('DAY_CLOSED', `day ${today.dayKey} closed at lockAt ${today.lockAt}`);
+    }
+    if (options.isPro()) return;
+    const entries = await listDayEntries(reader, today.dayKey);
+    const entryCount = entries.filter((entry) => entry.isStreakEligible).length;
+    if (entryCount >= FREE_ENTRIES_PER_DAY) {
+      throw new AppError('FREE_LIMIT_REACHED', `day ${today.dayKey} has ${entryCount} entries`);
+    }
+  }
+
+  async function createDraft(): Promise<Entry> {
+    // Commits before the checks, so that a refusal does not roll back the closing of the day.
+    const today = await database.runTransaction((transaction) => resolveToday(transaction, time));
+    const now = time.getNow();
+    await assertAcceptsEntry(database, today, now);
+    return {
+      ...EMPTY_CONTENT,
+      id: createUuid(),
+      dayKey: today.dayKey,
+      utcOffsetMinutes: today.utcOffsetMinutes,
+      createdAt: now,
+      lockAt: today.lockAt,
+      plainText: '',
+      state: 'draft',
+      unlockedUntil: null,
+      unlockTimes: [],
+      updatedAt: now,
+      deviceId,
+      versionVector: {},
+      deleted: false,
+      otherVersions: [],
+      source: 'written',
+      importBatchId: null,
+      isStreakEligible: true,
+      addedAt: now,
+      erasedAt: null,
+    };
+  }
+
+  function saveContent(baseEntry: Entry, content: EntryContent, startedAt = time.getNow()) {
+    return database.runTransaction(async (transaction) => {
+      assertContentLimits(content);
+      let storedEntry = await findEntry(transaction, baseEntry.id);
+      if (!storedEntry && baseEntry.state === 'draft') {
+        if (isContentEmpty(content)) return baseEntry;
+        const addedAt = await getNextAddedAt(transaction, time.getNow());
+        storedEntry = { ...baseEntry, state: 'open', addedAt };
+        await fixDayLockAt(transaction, baseEntry.dayKey, baseEntry.lockAt);
+      }
+      if (!storedEntry || storedEntry.erasedAt !== null) throw createNotFoundError(baseEntry.id);
+
+      const updatedAt = authorizeEdit(storedEntry, startedAt, time.getNow());
+      if (isSameContent(storedEntry, content)) return storedEntry;
+      const entry = createEditedEntry(storedEntry, baseEntry, content, { updatedAt, deviceId });
+      await saveLocalEntry(transaction, entry);
+      return entry;
+    });
+  }
+
+  function deleteEntry(entryId: string, startedAt = time.getNow()) {
+    return database.runTransaction(async (transaction) => {
+      const entry = await getVisibleEntry(transaction, entryId);
+      const updatedAt = authorizeEdit(entry, startedAt, time.getNow());
+      const deletedEntry = createDeletedEntry(entry, { updatedAt, deviceId });
+      await saveLocalEntry(transaction, deletedEntry);
+      return deletedEntry;
+    });
+  }
+
+  return { createDraft, saveContent, deleteEntry };
+}

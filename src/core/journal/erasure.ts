@@ -1,0 +1,75 @@
+import type { DayKey, Timestamp } from '../../models/Time';
+import type { MediaService } from '../media/mediaService';
+import type { SqlValue } from '../platform/SqlConnection';
+import { purgeSearchIndex } from '../search/searchIndex';
+import type { Database, SqlReader, Transaction } from '../storage/database';
+import { readJournalValue, writeJournalValue } from '../storage/journalValues';
+import { markPending } from '../storage/pendingChanges';
+import type { TimeService } from '../time/timeService';
+import { queryEntries, saveLocalEntry } from './entryRepository';
+import { createErasedEntry } from './entryVersions';
+
+const PAGE_SIZE = 200;
+
+interface ErasureServices {
+  database: Database;
+  time: TimeService;
+  media: MediaService;
+}
+
+/** The `addedAt` of an entry that joins the journal now, which no earlier erasure covers. */
+export async function getNextAddedAt(reader: SqlReader, now: Timestamp): Promise<Timestamp> {
+  const erasedAt = await readJournalValue(reader, 'erasedAt');
+  return erasedAt === null ? now : Math.max(now, erasedAt + 1);
+}
+
+/** Replaces each entry that satisfies the SQL `condition` with a tombstone, queued for upload. */
+export async function eraseEntries(
+  transaction: Transaction,
+  erasedAt: Timestamp,
+  condition: string,
+  parameters: SqlValue[],
+): Promise<void> {
+  let lastEntryId = '';
+  for (;;) {
+    const entries = await queryEntries(
+      transaction,
+      `WHERE id > ? AND +erased_at IS NULL AND (${condition}) ORDER BY id LIMIT ${PAGE_SIZE}`,
+      [lastEntryId, ...parameters],
+    );
+    if (entries.length === 0) return;
+    for (const entry of entries) {
+      await saveLocalEntry(transaction, createErasedEntry(entry, erasedAt));
+      lastEntryId = entry.id;
+    }
+  }
+}
+
+/** Deletes the records of the days before `todayKey` that no longer have entries. */
+export async function eraseDayHistory(transaction: Transaction, todayKey: DayKey): Promise<void> {
+  await transaction.execute(
+    'DELETE FROM day_records WHERE day_key < ? AND entry_count = 0 AND NOT qualifies',
+    [todayKey],
+  );
+  transaction.notifyChange('entries');
+}
+
+/** Removes what erased entries left in the search index, the media directory and the log. */
+export async function purgeErasedData({ database, media }: ErasureServices): Promise<void> {
+  await database.runTransaction(purgeSearchIndex);
+  await media.deleteReleasedFiles();
+  await database.purgeDeletedData();
+}
+
+/** "Delete all entries", the one exception to the lock. */
+export async function eraseAllEntries(services: ErasureServices): Promise<void> {
+  const { database, time } = services;
+  await database.runTransaction(async (transaction) => {
+    const erasedAt = await getNextAddedAt(transaction, time.getNow());
+    await eraseEntries(transaction, erasedAt, 'TRUE', []);
+    await eraseDayHistory(transaction, time.getTodayKey());
+    await writeJournalValue(transaction, 'erasedAt', erasedAt);
+    await markPending(transaction, 'journalValue', 'erasedAt');
+  });
+  await purgeErasedData(services);
+}

@@ -1,0 +1,50 @@
+import type { Attachment } from '../../models/Attachment';
+import type { Entry } from '../../models/Entry';
+import { listAllAttachments } from '../journal/entryContent';
+import type { Transaction } from '../storage/database';
+
+type AttachmentFiles = Pick<Attachment, 'id' | 'localPath' | 'thumbnailPath'>;
+
+export function listFilePaths({ localPath, thumbnailPath }: AttachmentFiles): string[] {
+  return thumbnailPath === null ? [localPath] : [localPath, thumbnailPath];
+}
+
+async function referenceFiles(transaction: Transaction, attachment: Attachment): Promise<void> {
+  const { id, entryId, kind, localPath, thumbnailPath } = attachment;
+  await transaction.execute(
+    `INSERT INTO attachment_files (id, entry_id, kind, local_path, thumbnail_path)
+     VALUES (?, ?, ?, ?, ?)`,
+    [id, entryId, kind, localPath, thumbnailPath],
+  );
+  await transaction.execute('DELETE FROM unreferenced_files WHERE local_path IN (?, ?)', [
+    localPath,
+    thumbnailPath,
+  ]);
+  transaction.notifyChange('media');
+}
+
+async function releaseFiles(transaction: Transaction, files: AttachmentFiles): Promise<void> {
+  await transaction.execute('DELETE FROM attachment_files WHERE id = ?', [files.id]);
+  for (const path of listFilePaths(files)) {
+    await transaction.execute('REPLACE INTO unreferenced_files VALUES (?, FALSE)', [path]);
+  }
+  transaction.notifyChange('releasedFiles');
+}
+
+/** Makes the rows of `attachment_files` match the attachments of every version of `entry`. */
+export async function updateAttachmentFiles(transaction: Transaction, entry: Entry): Promise<void> {
+  const attachments = listAllAttachments(entry);
+  const storedFiles = await transaction.query<AttachmentFiles>(
+    `SELECT id, local_path AS localPath, thumbnail_path AS thumbnailPath
+     FROM attachment_files WHERE entry_id = ?`,
+    [entry.id],
+  );
+  for (const files of storedFiles) {
+    if (!attachments.some(({ id }) => id === files.id)) await releaseFiles(transaction, files);
+  }
+  for (const attachment of attachments) {
+    if (!storedFiles.some(({ id }) => id === attachment.id)) {
+      await referenceFiles(transaction, attachment);
+    }
+  }
+}

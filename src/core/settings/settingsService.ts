@@ -1,0 +1,23 @@
+import { DEFAULT_DEVICE_SETTINGS, type DeviceSettings } from '../../models/Settings';
+import type { DeviceStore } from '../storage/deviceStore';
+import { createObservable, type Observable } from '../util/observable';
+
+export interface SettingsService extends Observable<DeviceSettings> {
+  updateSettings(changes: Partial<DeviceSettings>): void;
+}
+
+export function createSettingsService(deviceStore: DeviceStore): SettingsService {
+  const { getValue, setValue, subscribe } = createObservable<DeviceSettings>({
+    ...DEFAULT_DEVICE_SETTINGS,
+    ...deviceStore.getItem('settings'),
+  });
+  return {
+    getValue,
+    subscribe,
+    updateSettings(changes) {
+      const settings = { ...getValue(), ...changes };
+      deviceStore.setItem('settings', settings);
+      setValue(settings);
+    },
+  };
+}
