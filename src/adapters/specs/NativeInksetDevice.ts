@@ -9,6 +9,8 @@ export interface Spec extends TurboModule {
   getFirstWeekday(): number;
   /** The region's Unicode date pattern for a day and a month, for example `d MMMM`. */
   getDayMonthPattern(): string;
+  /** Whether the hardware has Touch ID, enrolled or not. */
+  hasTouchId(): boolean;
   getAppVersion(): string;
   getBuildNumber(): string;
   /** While enabled, the cover appears whenever the app resigns active. */
