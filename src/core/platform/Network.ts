@@ -1,0 +1,6 @@
+import type { Unsubscribe } from '../util/emitter';
+
+export interface Network {
+  /** Calls `listener` each time the device goes from offline to online. */
+  subscribeToReconnect(listener: () => void): Unsubscribe;
+}
