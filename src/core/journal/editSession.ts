@@ -2,8 +2,8 @@ import type { Entry, EntryContent } from '../../models/Entry';
 import type { TextRun } from '../../models/RichText';
 import { SECOND_MS, type Timestamp } from '../../models/Time';
 import { type ErrorCode, getErrorCode } from '../errors';
-import type { AppLifecycle } from '../platform/AppLifecycle';
-import type { CancelTimer, Clock } from '../platform/Clock';
+import type { CancelTimer } from '../platform/Clock';
+import type { Dependencies } from '../platform/Dependencies';
 import type { TimeService } from '../time/timeService';
 import { combineSubscriptions, type Unsubscribe } from '../util/emitter';
 import { createObservable, type Observable } from '../util/observable';
@@ -45,12 +45,11 @@ export interface EditSession extends Observable<EditSessionState> {
 interface EditSessionServices {
   entries: EntryService;
   time: TimeService;
-  clock: Clock;
-  appLifecycle: AppLifecycle;
+  dependencies: Pick<Dependencies, 'clock' | 'appLifecycle'>;
 }
 
 export function createEditSession(
-  { entries, time, clock, appLifecycle }: EditSessionServices,
+  { entries, time, dependencies: { clock, appLifecycle } }: EditSessionServices,
   initialEntry: Entry,
 ): EditSession {
   const { getValue, setValue, subscribe } = createObservable<EditSessionState>({

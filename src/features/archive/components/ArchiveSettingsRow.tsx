@@ -1,0 +1,5 @@
+import type React from 'react';
+
+export function ArchiveSettingsRow(): React.ReactNode {
+  return null;
+}

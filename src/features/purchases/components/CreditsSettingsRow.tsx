@@ -1,0 +1,5 @@
+import type React from 'react';
+
+export function CreditsSettingsRow(): React.ReactNode {
+  return null;
+}

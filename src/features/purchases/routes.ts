@@ -1,0 +1,1 @@
+export const purchasesRoutes = { Paywall: { screen: (): null => null } };

@@ -1,0 +1,5 @@
+import type React from 'react';
+
+export function SyncBanner(): React.ReactNode {
+  return null;
+}

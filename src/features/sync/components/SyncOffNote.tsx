@@ -1,0 +1,5 @@
+import type React from 'react';
+
+export function SyncOffNote(): React.ReactNode {
+  return null;
+}

@@ -1,0 +1,5 @@
+import type React from 'react';
+
+export function SyncSettingsRow(): React.ReactNode {
+  return null;
+}

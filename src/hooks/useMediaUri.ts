@@ -1,0 +1,16 @@
+import { useQuery, type UseQueryResult } from '@tanstack/react-query';
+
+import { useServices } from './useServices';
+
+/** The data is null when the file is not on this device. */
+export function useMediaUri(localPath: string): UseQueryResult<string | null> {
+  const { media, dependencies } = useServices();
+  return useQuery({
+    queryKey: ['media', 'uri', localPath],
+    queryFn: async () => {
+      const path = media.getAbsolutePath(localPath);
+      const fileInfo = await dependencies.fileStore.getFileInfo(path);
+      return fileInfo && dependencies.fileStore.getFileUri(path);
+    },
+  });
+}

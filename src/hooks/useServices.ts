@@ -1,0 +1,16 @@
+import { createContext, useContext } from 'react';
+
+import type { Dependencies } from '../core/platform/Dependencies';
+import type { Services } from '../core/services';
+
+export const ServicesContext = createContext<Services | null>(null);
+
+export function useServices(): Services {
+  const services = useContext(ServicesContext);
+  if (!services) throw new Error('useServices must be called inside ServicesContext');
+  return services;
+}
+
+export function useDependencies(): Dependencies {
+  return useServices().dependencies;
+}
