@@ -26,6 +26,12 @@ export interface VideoInfo {
   preferredTransform: AffineTransform;
 }
 
+export interface AudioInfo {
+  durationSec: number;
+  /** The average power of consecutive segments of equal length, in dBFS. */
+  levelsDb: number[];
+}
+
 export interface VideoLayer {
   sourcePath: string;
   /** In the coordinates of the stored frames; applied before `transform`. */
@@ -47,7 +53,7 @@ export interface VideoComposition {
  */
 export interface MediaProcessor {
   inspectVideo(path: string): Promise<VideoInfo>;
-  getAudioDurationSec(path: string): Promise<number>;
+  inspectAudio(path: string, maxLevelCount: number): Promise<AudioInfo>;
   /** Writes H.264 in MP4 with the sound of the first layer. `progress` is in 0..1. */
   exportVideo(
     composition: VideoComposition,
