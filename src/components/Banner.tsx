@@ -1,0 +1,49 @@
+import type { ReactElement } from 'react';
+import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
+
+import { type IconName, layout, radii, spacing, useAppTheme } from '../theme';
+import { AppText } from './AppText';
+import { Icon } from './Icon';
+import { PressableOpacity } from './PressableOpacity';
+import { type Tone, TONE_COLORS } from './tones';
+
+interface BannerProps {
+  text: string;
+  icon: IconName;
+  tone?: Tone;
+  action?: { label: string; onPress: () => void };
+  style?: StyleProp<ViewStyle>;
+}
+
+export function Banner({ text, icon, tone = 'neutral', action, style }: BannerProps): ReactElement {
+  const { colors } = useAppTheme();
+  const { fill, content } = TONE_COLORS[tone];
+  return (
+    <View style={[styles.banner, { backgroundColor: colors[fill] }, style]}>
+      <Icon name={icon} size={20} color={content} />
+      <AppText role="alert" variant="label" color={content} style={styles.text}>
+        {text}
+      </AppText>
+      {action && (
+        <PressableOpacity onPress={() => action.onPress()} style={styles.action}>
+          <AppText variant="label" color={content} align="center" style={styles.actionLabel}>
+            {action.label}
+          </AppText>
+        </PressableOpacity>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  banner: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+    paddingHorizontal: spacing.lg,
+    borderRadius: radii.tile,
+  },
+  text: { flex: 1, paddingVertical: spacing.md, fontWeight: '400' },
+  action: { minWidth: layout.touchTarget, maxWidth: '40%', minHeight: layout.touchTarget, justifyContent: 'center' },
+  actionLabel: { textDecorationLine: 'underline' },
+});

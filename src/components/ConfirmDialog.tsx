@@ -1,0 +1,92 @@
+import type { ReactElement, ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
+import Dialog from 'react-native-dialog';
+
+import { radii, spacing, useAppTheme } from '../theme';
+import { AppText } from './AppText';
+import { Button } from './Button';
+import { TextField } from './TextField';
+
+interface ConfirmDialogProps {
+  visible: boolean;
+  title: string;
+  message?: string;
+  confirmLabel: string;
+  /** Null omits the button, for a notice with one action. */
+  cancelLabel?: string | null;
+  isDestructive?: boolean;
+  isBusy?: boolean;
+  isConfirmDisabled?: boolean;
+  input?: { label: string; value: string; onChangeText: (text: string) => void };
+  onConfirm: () => void;
+  onCancel: () => void;
+  children?: ReactNode;
+}
+
+export function ConfirmDialog({ visible, title, message, confirmLabel, cancelLabel, isDestructive = false, isBusy = false, isConfirmDisabled = false, input, onConfirm, onCancel, children }: ConfirmDialogProps): ReactElement | null {
+  const { t } = useTranslation();
+  const { colors } = useAppTheme();
+  const { height } = useWindowDimensions();
+
+  // The library keeps its Modal presented during a 300 ms fade, and iOS refuses to present another
+  // view controller meanwhile. Unmounting dismisses it at once, so `onConfirm` can navigate.
+  if (!visible) return null;
+
+  const surfaceStyle = { backgroundColor: colors.surface };
+  const requestClose = () => {
+    if (!isBusy) onCancel();
+  };
+
+  return (
+    <Dialog.Container
+      visible
+      onBackdropPress={requestClose}
+      onRequestClose={requestClose}
+      contentStyle={[styles.dialog, surfaceStyle, { borderColor: colors.outlineVariant }]}
+      blurStyle={surfaceStyle}
+      headerStyle={styles.emptyHeader}
+    >
+      <ScrollView
+        alwaysBounceVertical={false}
+        keyboardShouldPersistTaps="handled"
+        style={[styles.scroll, { maxHeight: height * (input ? 0.55 : 0.8) }]}
+        contentContainerStyle={styles.content}
+      >
+        <View style={styles.group}>
+          <AppText variant="sectionTitle" role="heading" align="center">
+            {title}
+          </AppText>
+          {message !== undefined && (
+            <AppText color="onSurfaceVariant" align="center">
+              {message}
+            </AppText>
+          )}
+        </View>
+        {input && <TextField {...input} autoFocus autoCapitalize="characters" autoCorrect={false} />}
+        {children}
+        <View style={styles.group}>
+          <Button
+            label={confirmLabel}
+            variant={isDestructive ? 'destructive' : 'primary'}
+            isCompact
+            isBusy={isBusy}
+            disabled={isConfirmDisabled}
+            onPress={onConfirm}
+          />
+          {cancelLabel !== null && (
+            <Button label={cancelLabel ?? t('ui.cancel')} variant="secondary" isCompact disabled={isBusy} onPress={onCancel} />
+          )}
+        </View>
+      </ScrollView>
+    </Dialog.Container>
+  );
+}
+
+const styles = StyleSheet.create({
+  dialog: { width: 320, padding: 0, borderRadius: radii.sheet, borderWidth: 1 },
+  emptyHeader: { margin: 0 },
+  scroll: { flexGrow: 0 },
+  content: { padding: spacing.xl, paddingTop: spacing.xxl, gap: spacing.lg },
+  group: { gap: spacing.sm },
+});

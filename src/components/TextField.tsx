@@ -1,0 +1,58 @@
+import { type ReactElement, useState } from 'react';
+import { StyleSheet, TextInput, type TextInputProps, View } from 'react-native';
+
+import { radii, spacing, typography, useAppTheme } from '../theme';
+import { AppText } from './AppText';
+
+interface TextFieldProps extends Omit<TextInputProps, 'style' | 'onFocus'> {
+  label: string;
+  error?: string;
+  hint?: string;
+}
+
+export function TextField({ label, error, hint, onBlur, ...inputProps }: TextFieldProps): ReactElement {
+  const { colors } = useAppTheme();
+  const [isFocused, setIsFocused] = useState(false);
+  const borderColor = isFocused ? colors.primary : colors.outline;
+  const note = error ?? hint;
+
+  return (
+    <View style={styles.field}>
+      <AppText variant="captionStrong" color="onSurfaceVariant" aria-hidden>
+        {label}
+      </AppText>
+      <TextInput
+        aria-label={label}
+        placeholderTextColor={colors.onSurfaceVariant}
+        selectionColor={colors.primary}
+        {...inputProps}
+        onFocus={() => setIsFocused(true)}
+        onBlur={(event) => {
+          setIsFocused(false);
+          onBlur?.(event);
+        }}
+        style={[
+          styles.input,
+          { color: colors.onSurface, backgroundColor: colors.background, borderColor: error ? colors.error : borderColor },
+        ]}
+      />
+      {note !== undefined && (
+        <AppText variant="caption" color={error ? 'error' : 'onSurfaceVariant'} role={error ? 'alert' : undefined}>
+          {note}
+        </AppText>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  field: { alignSelf: 'stretch', gap: spacing.xs },
+  input: {
+    fontFamily: typography.body.fontFamily,
+    fontSize: typography.button.fontSize,
+    minHeight: 48,
+    paddingHorizontal: spacing.md,
+    borderRadius: radii.control,
+    borderWidth: 1,
+  },
+});

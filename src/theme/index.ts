@@ -1,0 +1,13 @@
+export { type ColorRole, fixedColors, gradients } from './colors';
+export { DarkThemeScope } from './DarkThemeScope';
+export { layout, radii, spacing } from './spacing';
+export { type IconName, ThemeProvider } from './ThemeProvider';
+export {
+  fontFamilies,
+  getMarkStyle,
+  maxFontScales,
+  type TextVariant,
+  typography,
+} from './typography';
+export { useAppTheme } from './useAppTheme';
+export { useNavigationTheme } from './useNavigationTheme';
