@@ -1,9 +1,6 @@
-import type { TFunction } from 'i18next';
-
+import type { CoreServices } from '../coreServices';
 import { AppError, type ErrorCode, getErrorCode } from '../errors';
-import type { AppLifecycle, AppLifecycleState } from '../platform/AppLifecycle';
-import type { Biometrics } from '../platform/Biometrics';
-import type { SettingsService } from '../settings/settingsService';
+import type { AppLifecycleState } from '../platform/AppLifecycle';
 import type { Unsubscribe } from '../util/emitter';
 import { createObservable, type Observable } from '../util/observable';
 
@@ -20,18 +17,13 @@ export interface AppLockService extends Observable<AppLockState> {
   start(): Unsubscribe;
 }
 
-interface AppLockServiceOptions {
-  appLifecycle: AppLifecycle;
-  biometrics: Biometrics;
-  settings: SettingsService;
-  t: TFunction;
-}
-
 const LOCKED: AppLockState = { isLocked: true, errorCode: null };
 const UNLOCKED: AppLockState = { isLocked: false, isPasscodeMissing: false };
 
-export function createAppLockService(options: AppLockServiceOptions): AppLockService {
-  const { appLifecycle, biometrics, settings, t } = options;
+export function createAppLockService(core: CoreServices): AppLockService {
+  const { appLifecycle, biometrics } = core.dependencies;
+  const { settings } = core;
+  const { t } = core.translator;
   const isLockEnabled = () => settings.getValue().faceIdEnabled;
   const { getValue, setValue, subscribe } = createObservable<AppLockState>(
     isLockEnabled() ? LOCKED : UNLOCKED,

@@ -1,11 +1,5 @@
-import type { TFunction } from 'i18next';
-
-import type { DayMonitor } from '../journal/dayMonitor';
-import type { AppLifecycle } from '../platform/AppLifecycle';
-import type { ReminderPermission, Reminders } from '../platform/Reminders';
-import type { SettingsService } from '../settings/settingsService';
-import type { Database } from '../storage/database';
-import type { TimeService } from '../time/timeService';
+import type { CoreServices } from '../coreServices';
+import type { ReminderPermission } from '../platform/Reminders';
 import { combineSubscriptions, type Unsubscribe } from '../util/emitter';
 import { createObservable, type Observable } from '../util/observable';
 import { createTaskQueue } from '../util/taskQueue';
@@ -25,18 +19,10 @@ export interface ReminderService {
   start(): Unsubscribe;
 }
 
-interface ReminderServiceOptions {
-  appLifecycle: AppLifecycle;
-  database: Database;
-  dayMonitor: DayMonitor;
-  notifications: Reminders;
-  settings: SettingsService;
-  t: TFunction;
-  time: TimeService;
-}
-
-export function createReminderService(options: ReminderServiceOptions): ReminderService {
-  const { appLifecycle, database, dayMonitor, notifications, settings, t, time } = options;
+export function createReminderService(core: CoreServices): ReminderService {
+  const { appLifecycle, reminders: notifications } = core.dependencies;
+  const { database, settings, time, today } = core;
+  const { t } = core.translator;
   const permission = createObservable<ReminderPermission>('undetermined');
   const hasFailed = createObservable(false);
   const { runTask } = createTaskQueue();
@@ -106,7 +92,7 @@ export function createReminderService(options: ReminderServiceOptions): Reminder
       reconcileReminders();
       return combineSubscriptions(
         database.subscribe(['entries', 'lockTime'], reconcileChanges),
-        dayMonitor.subscribe(reconcileChanges),
+        today.subscribe(reconcileChanges),
         settings.subscribe(reconcileChanges),
         appLifecycle.subscribe((state) => {
           if (state === 'active') reconcileReminders();
