@@ -9,7 +9,13 @@ interface AppTextProps extends TextProps {
   align?: 'left' | 'center' | 'right';
 }
 
-export function AppText({ variant = 'body', color = 'onSurface', align, style, ...textProps }: AppTextProps): ReactElement {
+export function AppText({
+  variant = 'body',
+  color = 'onSurface',
+  align,
+  style,
+  ...textProps
+}: AppTextProps): ReactElement {
   const { colors } = useAppTheme();
   return (
     <Text

@@ -18,7 +18,12 @@ export function Badge({ label, tone, icon }: BadgeProps): ReactElement {
   return (
     <View style={[styles.badge, { backgroundColor: colors[fill] }]}>
       {icon && <Icon name={icon} size={13} color={content} />}
-      <AppText variant="captionStrong" color={content} maxFontSizeMultiplier={1.5} style={styles.label}>
+      <AppText
+        variant="captionStrong"
+        color={content}
+        maxFontSizeMultiplier={1.5}
+        style={styles.label}
+      >
         {label}
       </AppText>
     </View>

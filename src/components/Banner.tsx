@@ -44,6 +44,11 @@ const styles = StyleSheet.create({
     borderRadius: radii.tile,
   },
   text: { flex: 1, paddingVertical: spacing.md, fontWeight: '400' },
-  action: { minWidth: layout.touchTarget, maxWidth: '40%', minHeight: layout.touchTarget, justifyContent: 'center' },
+  action: {
+    minWidth: layout.touchTarget,
+    maxWidth: '40%',
+    minHeight: layout.touchTarget,
+    justifyContent: 'center',
+  },
   actionLabel: { textDecorationLine: 'underline' },
 });

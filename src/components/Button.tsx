@@ -30,7 +30,17 @@ interface ButtonProps {
   style?: StyleProp<ViewStyle>;
 }
 
-export function Button({ label, onPress, variant = 'primary', icon, color, isCompact = false, isBusy = false, disabled = false, style }: ButtonProps): ReactElement {
+export function Button({
+  label,
+  onPress,
+  variant = 'primary',
+  icon,
+  color,
+  isCompact = false,
+  isBusy = false,
+  disabled = false,
+  style,
+}: ButtonProps): ReactElement {
   const { colors } = useAppTheme();
   const { fill, content } = VARIANT_COLORS[variant];
   const contentColor = disabled ? 'onSurfaceVariant' : (color ?? content);

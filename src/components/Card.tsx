@@ -8,11 +8,20 @@ export function Card({ style, ...viewProps }: ViewProps): ReactElement {
   return (
     <View
       {...viewProps}
-      style={[styles.card, { backgroundColor: colors.surface, borderColor: colors.outlineVariant }, style]}
+      style={[
+        styles.card,
+        { backgroundColor: colors.surface, borderColor: colors.outlineVariant },
+        style,
+      ]}
     />
   );
 }
 
 const styles = StyleSheet.create({
-  card: { padding: spacing.lg, borderRadius: radii.card, borderCurve: 'continuous', borderWidth: 1 },
+  card: {
+    padding: spacing.lg,
+    borderRadius: radii.card,
+    borderCurve: 'continuous',
+    borderWidth: 1,
+  },
 });

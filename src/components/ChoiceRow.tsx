@@ -10,7 +10,12 @@ interface ChoiceRowProps extends RowLabelProps {
   disabled?: boolean;
 }
 
-export function ChoiceRow({ isSelected, onPress, disabled = false, ...labelProps }: ChoiceRowProps): ReactElement {
+export function ChoiceRow({
+  isSelected,
+  onPress,
+  disabled = false,
+  ...labelProps
+}: ChoiceRowProps): ReactElement {
   return (
     <PressableOpacity
       role="radio"

@@ -24,7 +24,20 @@ interface ConfirmDialogProps {
   children?: ReactNode;
 }
 
-export function ConfirmDialog({ visible, title, message, confirmLabel, cancelLabel, isDestructive = false, isBusy = false, isConfirmDisabled = false, input, onConfirm, onCancel, children }: ConfirmDialogProps): ReactElement | null {
+export function ConfirmDialog({
+  visible,
+  title,
+  message,
+  confirmLabel,
+  cancelLabel,
+  isDestructive = false,
+  isBusy = false,
+  isConfirmDisabled = false,
+  input,
+  onConfirm,
+  onCancel,
+  children,
+}: ConfirmDialogProps): ReactElement | null {
   const { t } = useTranslation();
   const { colors } = useAppTheme();
   const { height } = useWindowDimensions();
@@ -63,7 +76,9 @@ export function ConfirmDialog({ visible, title, message, confirmLabel, cancelLab
             </AppText>
           )}
         </View>
-        {input && <TextField {...input} autoFocus autoCapitalize="characters" autoCorrect={false} />}
+        {input && (
+          <TextField {...input} autoFocus autoCapitalize="characters" autoCorrect={false} />
+        )}
         {children}
         <View style={styles.group}>
           <Button
@@ -75,7 +90,13 @@ export function ConfirmDialog({ visible, title, message, confirmLabel, cancelLab
             onPress={onConfirm}
           />
           {cancelLabel !== null && (
-            <Button label={cancelLabel ?? t('ui.cancel')} variant="secondary" isCompact disabled={isBusy} onPress={onCancel} />
+            <Button
+              label={cancelLabel ?? t('ui.cancel')}
+              variant="secondary"
+              isCompact
+              disabled={isBusy}
+              onPress={onCancel}
+            />
           )}
         </View>
       </ScrollView>

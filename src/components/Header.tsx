@@ -19,12 +19,21 @@ interface HeaderProps {
   trailing?: ReactNode;
 }
 
-export function Header({ onBack, onClose, leading, title, children, trailing }: HeaderProps): ReactElement {
+export function Header({
+  onBack,
+  onClose,
+  leading,
+  title,
+  children,
+  trailing,
+}: HeaderProps): ReactElement {
   const { t } = useTranslation();
   return (
     <View style={styles.header}>
       <View style={styles.side}>
-        {onBack && <IconButton icon="chevron-left" iconSize={28} label={t('ui.back')} onPress={onBack} />}
+        {onBack && (
+          <IconButton icon="chevron-left" iconSize={28} label={t('ui.back')} onPress={onBack} />
+        )}
         {onClose && <IconButton icon="close" label={t('ui.close')} onPress={onClose} />}
         {leading}
       </View>

@@ -18,7 +18,17 @@ interface IconButtonProps {
   style?: StyleProp<ViewStyle>;
 }
 
-export function IconButton({ icon, label, onPress, color, fill, size = layout.touchTarget, iconSize, disabled = false, style }: IconButtonProps): ReactElement {
+export function IconButton({
+  icon,
+  label,
+  onPress,
+  color,
+  fill,
+  size = layout.touchTarget,
+  iconSize,
+  disabled = false,
+  style,
+}: IconButtonProps): ReactElement {
   const { colors } = useAppTheme();
   return (
     <PressableOpacity

@@ -15,7 +15,10 @@ interface RichTextProps {
 
 export function RichText({ runs, variant = 'entry', ...textProps }: RichTextProps): ReactElement {
   const { colors } = useAppTheme();
-  const highlightStyle = { backgroundColor: colors.primaryContainer, color: colors.onPrimaryContainer };
+  const highlightStyle = {
+    backgroundColor: colors.primaryContainer,
+    color: colors.onPrimaryContainer,
+  };
   return (
     <AppText variant={variant} {...textProps}>
       {runs.map((run, index) => (

@@ -1,6 +1,12 @@
 import { type ReactElement, type ReactNode, useEffect, useId } from 'react';
 import { StyleSheet, View } from 'react-native';
-import Animated, { Easing, useAnimatedProps, useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
+import Animated, {
+  Easing,
+  useAnimatedProps,
+  useAnimatedStyle,
+  useSharedValue,
+  withTiming,
+} from 'react-native-reanimated';
 import Svg, { Circle, Defs, LinearGradient, Path, Stop } from 'react-native-svg';
 
 import { fixedColors, gradients, useAppTheme } from '../theme';
@@ -37,7 +43,12 @@ interface RingProps {
   children?: ReactNode;
 }
 
-export function Ring({ progress, tone = 'open', size = VIEW_SIZE, children }: RingProps): ReactElement {
+export function Ring({
+  progress,
+  tone = 'open',
+  size = VIEW_SIZE,
+  children,
+}: RingProps): ReactElement {
   const { colors } = useAppTheme();
   const gradientId = useId();
   const shownProgress = useSharedValue(0);
@@ -45,7 +56,9 @@ export function Ring({ progress, tone = 'open', size = VIEW_SIZE, children }: Ri
 
   // withTiming jumps to the end value when Reduce Motion is on.
   useEffect(() => {
-    shownProgress.set(withTiming(progress, { duration: FILL_DURATION_MS, easing: Easing.out(Easing.cubic) }));
+    shownProgress.set(
+      withTiming(progress, { duration: FILL_DURATION_MS, easing: Easing.out(Easing.cubic) }),
+    );
   }, [progress, shownProgress]);
 
   const arcProps = useAnimatedProps(() => ({
@@ -65,7 +78,14 @@ export function Ring({ progress, tone = 'open', size = VIEW_SIZE, children }: Ri
               <Stop offset="1" stopColor={gradients[tone][1]} />
             </LinearGradient>
           </Defs>
-          <Circle cx={CENTER} cy={CENTER} r={RADIUS} fill="none" stroke={colors.surfaceVariant} strokeWidth={STROKE_WIDTH} />
+          <Circle
+            cx={CENTER}
+            cy={CENTER}
+            r={RADIUS}
+            fill="none"
+            stroke={colors.surfaceVariant}
+            strokeWidth={STROKE_WIDTH}
+          />
           <Path d={TICKS_PATH} stroke={colors.outline} strokeOpacity={0.45} strokeLinecap="round" />
           <AnimatedPath
             d={ARC_PATH}

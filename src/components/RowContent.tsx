@@ -19,7 +19,14 @@ interface RowContentProps extends RowLabelProps {
 }
 
 /** The layout that the rows of a `SettingsSection` share. */
-export function RowContent({ label, description, icon, value, labelColor, children }: RowContentProps): ReactElement {
+export function RowContent({
+  label,
+  description,
+  icon,
+  value,
+  labelColor,
+  children,
+}: RowContentProps): ReactElement {
   const { colors } = useAppTheme();
   return (
     <View style={[styles.row, { borderColor: colors.outlineVariant }]}>
@@ -50,5 +57,10 @@ const styles = StyleSheet.create({
     borderTopWidth: 1,
   },
   text: { flex: 1 },
-  labelLine: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'space-between', columnGap: spacing.md },
+  labelLine: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'space-between',
+    columnGap: spacing.md,
+  },
 });

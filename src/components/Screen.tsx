@@ -18,7 +18,14 @@ interface ScreenProps {
 }
 
 /** The frame of a full screen: background, safe areas and a centered column. */
-export function Screen({ header, footer, backdrop, isScrollable = true, contentStyle, children }: ScreenProps): ReactElement {
+export function Screen({
+  header,
+  footer,
+  backdrop,
+  isScrollable = true,
+  contentStyle,
+  children,
+}: ScreenProps): ReactElement {
   const { colors } = useAppTheme();
   const insets = useSafeAreaInsets();
   const bottomInset = Math.max(insets.bottom, spacing.lg);
@@ -26,7 +33,12 @@ export function Screen({ header, footer, backdrop, isScrollable = true, contentS
   return (
     <View style={[styles.fill, { backgroundColor: colors.background }]}>
       {backdrop && <View style={styles.backdrop}>{backdrop}</View>}
-      <View style={[styles.fill, { paddingTop: insets.top, paddingLeft: insets.left, paddingRight: insets.right }]}>
+      <View
+        style={[
+          styles.fill,
+          { paddingTop: insets.top, paddingLeft: insets.left, paddingRight: insets.right },
+        ]}
+      >
         {header && <View style={styles.column}>{header}</View>}
         {isScrollable ? (
           <ScrollView
@@ -45,7 +57,11 @@ export function Screen({ header, footer, backdrop, isScrollable = true, contentS
         ) : (
           <View style={[styles.fill, styles.column, contentStyle]}>{children}</View>
         )}
-        {footer && <View style={[styles.column, styles.footer, { paddingBottom: bottomInset }]}>{footer}</View>}
+        {footer && (
+          <View style={[styles.column, styles.footer, { paddingBottom: bottomInset }]}>
+            {footer}
+          </View>
+        )}
       </View>
     </View>
   );

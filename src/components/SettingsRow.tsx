@@ -18,7 +18,13 @@ interface SettingsRowProps extends RowLabelProps {
   disabled?: boolean;
 }
 
-export function SettingsRow({ onPress, kind = 'navigation', isBusy = false, disabled = false, ...contentProps }: SettingsRowProps): ReactElement {
+export function SettingsRow({
+  onPress,
+  kind = 'navigation',
+  isBusy = false,
+  disabled = false,
+  ...contentProps
+}: SettingsRowProps): ReactElement {
   const { colors } = useAppTheme();
   if (!onPress) return <RowContent {...contentProps} />;
 

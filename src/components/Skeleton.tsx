@@ -11,7 +11,19 @@ interface SkeletonProps {
 }
 
 /** One placeholder shape of a `SkeletonGroup`. */
-export function Skeleton({ height, width = '100%', radius = radii.card, style }: SkeletonProps): ReactElement {
+export function Skeleton({
+  height,
+  width = '100%',
+  radius = radii.card,
+  style,
+}: SkeletonProps): ReactElement {
   const { colors } = useAppTheme();
-  return <View style={[{ width, height, borderRadius: radius, backgroundColor: colors.surfaceVariant }, style]} />;
+  return (
+    <View
+      style={[
+        { width, height, borderRadius: radius, backgroundColor: colors.surfaceVariant },
+        style,
+      ]}
+    />
+  );
 }

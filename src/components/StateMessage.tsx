@@ -25,7 +25,15 @@ interface StateMessageProps {
   style?: StyleProp<ViewStyle>;
 }
 
-export function StateMessage({ kind, title, message, icon, action, children, style }: StateMessageProps): ReactElement {
+export function StateMessage({
+  kind,
+  title,
+  message,
+  icon,
+  action,
+  children,
+  style,
+}: StateMessageProps): ReactElement {
   const drawing = KIND_DRAWINGS[kind];
   return (
     <View style={[styles.container, style]}>
@@ -49,7 +57,13 @@ export function StateMessage({ kind, title, message, icon, action, children, sty
 }
 
 const styles = StyleSheet.create({
-  container: { flexGrow: 1, alignItems: 'center', justifyContent: 'center', gap: spacing.xl, padding: spacing.xl },
+  container: {
+    flexGrow: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: spacing.xl,
+    padding: spacing.xl,
+  },
   text: { maxWidth: 340, gap: spacing.xs },
   action: { minWidth: 132 },
 });

@@ -10,7 +10,12 @@ interface SwitchRowProps extends RowLabelProps {
   disabled?: boolean;
 }
 
-export function SwitchRow({ value, onValueChange, disabled = false, ...labelProps }: SwitchRowProps): ReactElement {
+export function SwitchRow({
+  value,
+  onValueChange,
+  disabled = false,
+  ...labelProps
+}: SwitchRowProps): ReactElement {
   const { colors } = useAppTheme();
   return (
     <RowContent {...labelProps} labelColor={disabled ? 'onSurfaceVariant' : undefined}>

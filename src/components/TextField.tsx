@@ -10,7 +10,13 @@ interface TextFieldProps extends Omit<TextInputProps, 'style' | 'onFocus'> {
   hint?: string;
 }
 
-export function TextField({ label, error, hint, onBlur, ...inputProps }: TextFieldProps): ReactElement {
+export function TextField({
+  label,
+  error,
+  hint,
+  onBlur,
+  ...inputProps
+}: TextFieldProps): ReactElement {
   const { colors } = useAppTheme();
   const [isFocused, setIsFocused] = useState(false);
   const borderColor = isFocused ? colors.primary : colors.outline;
@@ -33,11 +39,19 @@ export function TextField({ label, error, hint, onBlur, ...inputProps }: TextFie
         }}
         style={[
           styles.input,
-          { color: colors.onSurface, backgroundColor: colors.background, borderColor: error ? colors.error : borderColor },
+          {
+            color: colors.onSurface,
+            backgroundColor: colors.background,
+            borderColor: error ? colors.error : borderColor,
+          },
         ]}
       />
       {note !== undefined && (
-        <AppText variant="caption" color={error ? 'error' : 'onSurfaceVariant'} role={error ? 'alert' : undefined}>
+        <AppText
+          variant="caption"
+          color={error ? 'error' : 'onSurfaceVariant'}
+          role={error ? 'alert' : undefined}
+        >
           {note}
         </AppText>
       )}

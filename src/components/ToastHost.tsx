@@ -33,7 +33,10 @@ export function ToastHost(): ReactElement | null {
   return (
     <FullWindowOverlay unstable_accessibilityContainerViewIsModal={false}>
       <View style={[styles.window, { height, paddingTop: insets.top + layout.buttonHeight }]}>
-        <Animated.View entering={FadeIn} style={[styles.toast, { backgroundColor: colors.inverseSurface }]}>
+        <Animated.View
+          entering={FadeIn}
+          style={[styles.toast, { backgroundColor: colors.inverseSurface }]}
+        >
           <AppText role="alert" variant="bodyStrong" color="inverseOnSurface" align="center">
             {toast.text}
           </AppText>
@@ -53,5 +56,10 @@ const styles = StyleSheet.create({
     paddingHorizontal: layout.screenMargin,
     pointerEvents: 'none',
   },
-  toast: { maxWidth: 420, paddingHorizontal: spacing.xl, paddingVertical: spacing.md, borderRadius: radii.card },
+  toast: {
+    maxWidth: 420,
+    paddingHorizontal: spacing.xl,
+    paddingVertical: spacing.md,
+    borderRadius: radii.card,
+  },
 });

@@ -15,7 +15,14 @@ interface ToolbarButtonProps {
   disabled?: boolean;
 }
 
-export function ToolbarButton({ icon, label, onPress, isActive, color, disabled = false }: ToolbarButtonProps): ReactElement {
+export function ToolbarButton({
+  icon,
+  label,
+  onPress,
+  isActive,
+  color,
+  disabled = false,
+}: ToolbarButtonProps): ReactElement {
   const { colors } = useAppTheme();
   return (
     <PressableOpacity
@@ -24,7 +31,11 @@ export function ToolbarButton({ icon, label, onPress, isActive, color, disabled 
       aria-checked={isActive}
       disabled={disabled}
       onPress={() => onPress()}
-      style={[styles.button, isActive && { backgroundColor: colors.primaryContainer }, disabled && styles.disabled]}
+      style={[
+        styles.button,
+        isActive && { backgroundColor: colors.primaryContainer },
+        disabled && styles.disabled,
+      ]}
     >
       <Icon name={icon} size={22} color={isActive ? 'onPrimaryContainer' : color} />
     </PressableOpacity>
