@@ -17,6 +17,7 @@ import type {
 } from '../core/platform/Camera';
 import { createObservable } from '../core/util/observable';
 import { cameraPreviewOutputs } from './cameraPreviewOutputs';
+import NativeInksetAudio from './specs/NativeInksetAudio';
 import { startCameraRecording } from './startCameraRecording';
 
 /** With 720p, this keeps the hardware cost of a multi-camera session below its limit. */
@@ -85,6 +86,7 @@ function wrapSession(session: LibrarySession, streams: CameraStream[]): CameraSe
     session.addOnInterruptionEndedListener(() => status.setValue('running')),
     session.addOnErrorListener(() => status.setValue('failed')),
   ];
+  NativeInksetAudio.setIdleTimerDisabled(true);
 
   return {
     feeds: streams.map(({ feed }) => feed),
@@ -101,6 +103,7 @@ function wrapSession(session: LibrarySession, streams: CameraStream[]): CameraSe
       }
     },
     async close() {
+      NativeInksetAudio.setIdleTimerDisabled(false);
       subscriptions.forEach((subscription) => subscription.remove());
       orientationManager.stopOrientationUpdates();
       await session.stop();

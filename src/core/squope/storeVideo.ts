@@ -1,0 +1,40 @@
+import type { Attachment } from '../../models/Attachment';
+import {
+  createTemporaryPath,
+  deleteTemporaryFiles,
+  type MediaProcessingServices,
+} from '../media/mediaProcessing';
+import { getDisplaySize } from './geometry';
+
+/** The width of a split Squope, whose poster fills the screen's width in Entry Detail. */
+const MAX_POSTER_SIDE_PX = 1440;
+
+/**
+ * Moves the video at `videoPath` into the media directory, with a poster frame. `videoPath` ends
+ * with the extension of its container. After a rejection the video is still at `videoPath`.
+ */
+export async function storeVideo(
+  { dependencies: { fileStore, mediaProcessor }, media }: MediaProcessingServices,
+  videoPath: string,
+  { split }: { split: boolean },
+): Promise<Omit<Attachment, 'id' | 'entryId'>> {
+  const posterPath = createTemporaryPath(fileStore, 'jpg');
+  try {
+    const videoInfo = await mediaProcessor.inspectVideo(videoPath);
+    await mediaProcessor.writePosterFrame(videoPath, posterPath, MAX_POSTER_SIDE_PX);
+    const thumbnailPath = await media.storeFile(posterPath, 'jpg');
+    const extension = videoPath.slice(videoPath.lastIndexOf('.') + 1);
+    return {
+      kind: 'squope',
+      localPath: await media.storeFile(videoPath, extension),
+      thumbnailPath,
+      durationSec: Math.round(videoInfo.durationSec * 10) / 10,
+      waveform: [],
+      split,
+      ...getDisplaySize(videoInfo),
+    };
+  } catch (error) {
+    await deleteTemporaryFiles(fileStore, [posterPath]);
+    throw error;
+  }
+}
