@@ -30,7 +30,7 @@ export const attachmentSchema = z.object({
   localPath: fileNameSchema,
   thumbnailPath: fileNameSchema.nullable(),
   durationSec: z.number().nonnegative().nullable(),
-  waveform: z.array(z.number().min(0).max(1)),
+  waveform: z.array(z.number()),
   split: z.boolean(),
   width: z.number().nonnegative(),
   height: z.number().nonnegative(),
