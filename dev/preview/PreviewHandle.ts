@@ -1,0 +1,16 @@
+import type { Services } from '../../src/core/services';
+import type { PreviewDependencies } from './createPreviewDependencies';
+
+/** What the Chromium tests and the screenshot scenes control, as `window.inkset`. */
+export interface PreviewHandle {
+  dependencies: PreviewDependencies;
+  /** Undefined until the journal has opened. */
+  services: Services;
+  loadSampleJournal(): Promise<void>;
+}
+
+declare global {
+  interface Window {
+    inkset: PreviewHandle;
+  }
+}

@@ -1,0 +1,3 @@
+export async function loadLargeJournal(...parameters: unknown[]): Promise<void> {
+  void parameters;
+}

@@ -1,0 +1,3 @@
+export async function loadSampleJournal(...parameters: unknown[]): Promise<void> {
+  void parameters;
+}
