@@ -86,7 +86,7 @@ describe('recorder', () => {
 });
 
 describe('player', () => {
-  const listener = { onProgress: jest.fn(), onEnd: jest.fn() };
+  const listener = { onProgress: jest.fn(), onFinish: jest.fn(), onInterruption: jest.fn() };
   const player = createNativeAudioPlayer();
 
   it('seeks in milliseconds, and only after the player has started', async () => {
@@ -107,13 +107,23 @@ describe('player', () => {
     expect(listener.onProgress.mock.calls).toEqual([[3000]]);
   });
 
-  it('forwards the end of playback', async () => {
-    await player.startPlayback('/media/a.m4a', 0, listener);
+  it.each([
+    [9900, 'onFinish'],
+    [3000, 'onInterruption'],
+  ] as const)(
+    'reports an end at %i of 10000 ms through %s',
+    async (currentPosition, callbackName) => {
+      await player.startPlayback('/media/a.m4a', 0, listener);
 
-    mockSound.addPlaybackEndListener.mock.lastCall[0]();
+      mockSound.addPlayBackListener.mock.lastCall[0]({ currentPosition, duration: 10_000 });
+      mockSound.addPlaybackEndListener.mock.lastCall[0]({
+        currentPosition: 10_000,
+        duration: 10_000,
+      });
 
-    expect(listener.onEnd).toHaveBeenCalledTimes(1);
-  });
+      expect(listener[callbackName]).toHaveBeenCalledTimes(1);
+    },
+  );
 
   it('rejects an unreadable file with PLAYBACK_FAILED', async () => {
     mockSound.startPlayer.mockRejectedValue(new Error('Playback error'));

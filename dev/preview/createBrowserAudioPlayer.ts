@@ -11,7 +11,7 @@ export function createBrowserAudioPlayer(fileStore: FileStore): AudioPlayer {
   let progressTimer: number | undefined;
 
   return {
-    async startPlayback(path, positionMs, { onProgress, onEnd }) {
+    async startPlayback(path, positionMs, { onProgress, onFinish }) {
       audio.src = await fileStore.getFileUri(path);
       audio.currentTime = positionMs / 1000;
       try {
@@ -19,12 +19,11 @@ export function createBrowserAudioPlayer(fileStore: FileStore): AudioPlayer {
       } catch (error) {
         throw new AppError('PLAYBACK_FAILED', `play failed for ${path}`, { cause: error });
       }
-      const reportProgress = () => onProgress(audio.currentTime * 1000);
-      progressTimer = window.setInterval(reportProgress, PROGRESS_INTERVAL_MS);
-      audio.onended = () => {
-        reportProgress();
-        onEnd();
-      };
+      progressTimer = window.setInterval(
+        () => onProgress(audio.currentTime * 1000),
+        PROGRESS_INTERVAL_MS,
+      );
+      audio.onended = onFinish;
     },
     async seekPlayback(positionMs) {
       audio.currentTime = positionMs / 1000;

@@ -1,7 +1,8 @@
 export interface PlaybackListener {
   onProgress(positionMs: number): void;
-  /** The file ended or playback was interrupted. Not called after `stopPlayback`. */
-  onEnd(): void;
+  onFinish(): void;
+  /** Playback stopped before the end of the file, for example for a call. */
+  onInterruption(): void;
 }
 
 /** Plays one file at a time. A method rejects with the code `PLAYBACK_FAILED`. */
@@ -10,6 +11,6 @@ export interface AudioPlayer {
   startPlayback(path: string, positionMs: number, listener: PlaybackListener): Promise<void>;
   /** Valid between `startPlayback` and `stopPlayback`. */
   seekPlayback(positionMs: number): Promise<void>;
-  /** Releases the file and the listener. Also required after `onEnd`. */
+  /** Releases the file and the listener. Also required after playback has ended. */
   stopPlayback(): Promise<void>;
 }

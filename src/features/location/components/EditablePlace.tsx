@@ -1,0 +1,33 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+
+import { PressableOpacity } from '../../../components/PressableOpacity';
+import { formatCoordinates } from '../../../core/location/formatCoordinates';
+import type { Location } from '../../../models/Location';
+import { layout } from '../../../theme';
+import { PlaceLabel } from './PlaceLabel';
+
+interface EditablePlaceProps {
+  location: Location;
+}
+
+export function EditablePlace({ location }: EditablePlaceProps): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const place = location.placeName || formatCoordinates(location, t);
+  return (
+    <PressableOpacity
+      aria-label={t('attachments.location.edit', { place })}
+      onPress={() => navigation.navigate('Location')}
+      style={styles.button}
+    >
+      <PlaceLabel location={location} />
+    </PressableOpacity>
+  );
+}
+
+const styles = StyleSheet.create({
+  button: { minHeight: layout.touchTarget, justifyContent: 'center' },
+});
