@@ -44,5 +44,16 @@ export default defineConfig({
     exclude: ['@op-engineering/op-sqlite', '@sqlite.org/sqlite-wasm'],
     rolldownOptions: { resolve: { extensions: EXTENSIONS }, moduleTypes: MODULE_TYPES },
   },
-  server: { host: '127.0.0.1', fs: { allow: [resolvePath('..')] } },
+  build: { rolldownOptions: { moduleTypes: MODULE_TYPES } },
+  // op-sqlite's worker requires this module only under Metro.
+  worker: { format: 'es', rolldownOptions: { external: [/opsqlite-web-wasm-asset/] } },
+  server: {
+    host: '127.0.0.1',
+    fs: { allow: [resolvePath('..')] },
+    // sqlite-wasm needs cross-origin isolation.
+    headers: {
+      'Cross-Origin-Opener-Policy': 'same-origin',
+      'Cross-Origin-Embedder-Policy': 'require-corp',
+    },
+  },
 });

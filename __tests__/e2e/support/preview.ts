@@ -1,0 +1,32 @@
+import type { Browser } from 'playwright-core';
+
+import { launchChromium } from '../../../dev/chromium/launchChromium';
+import {
+  openPreviewPage,
+  type PreviewOptions,
+  type PreviewPage,
+} from '../../../dev/chromium/openPreviewPage';
+
+export { pressButton, waitForJournal } from '../../../dev/chromium/openPreviewPage';
+
+const openPages: PreviewPage[] = [];
+let browser: Browser;
+
+beforeAll(async () => {
+  browser = await launchChromium();
+});
+
+afterEach(async () => {
+  const consoleProblems = openPages.splice(0).flatMap((preview) => preview.consoleProblems);
+  await Promise.all(browser.contexts().map((context) => context.close()));
+  expect(consoleProblems).toEqual([]);
+});
+
+afterAll(() => browser.close());
+
+/** Opens the preview in an empty profile. A console error or warning fails the test. */
+export async function openPreview(options: PreviewOptions = {}) {
+  const preview = await openPreviewPage(browser, process.env.PREVIEW_URL!, options);
+  openPages.push(preview);
+  return preview.page;
+}
