@@ -71,6 +71,10 @@ module.exports = typescript.config(
       'simple-import-sort/exports': 'error',
       'simple-import-sort/imports': 'error',
       '@typescript-eslint/consistent-type-imports': 'error',
+      '@typescript-eslint/no-empty-object-type': [
+        'error',
+        { allowInterfaces: 'with-single-extends' },
+      ],
       '@typescript-eslint/no-unused-vars': ['error', { ignoreRestSiblings: true }],
     },
   },

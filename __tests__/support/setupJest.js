@@ -7,3 +7,14 @@ jest.mock(
 );
 
 require('fast-check').configureGlobal({ seed: 20270110 });
+
+const { notifyManager, timeoutManager } = require('@tanstack/react-query');
+
+// Query results arrive within `act`, and garbage collection timers do not keep Jest running.
+notifyManager.setScheduler(queueMicrotask);
+timeoutManager.setTimeoutProvider({
+  setTimeout: (callback, delayMs) => setTimeout(callback, delayMs).unref(),
+  clearTimeout,
+  setInterval: (callback, delayMs) => setInterval(callback, delayMs).unref(),
+  clearInterval,
+});

@@ -39,6 +39,7 @@ export interface EditSession extends Observable<EditSessionState> {
   save(): Promise<boolean>;
   /** Saves, or deletes an open entry that was emptied. Resolves whether that succeeded. */
   finish(): Promise<boolean>;
+  /** Follows the lock and the app's lifecycle. Stopping makes one last attempt to save. */
   start(): Unsubscribe;
 }
 
@@ -62,13 +63,14 @@ export function createEditSession(
   const { runTask } = createTaskQueue();
   let lastEditStartedAt = time.getNow();
   let cancelAutosave: CancelTimer | null = null;
+  let isStopped = false;
 
   function updateState(changes: Partial<EditSessionState>): void {
     setValue({ ...getValue(), ...changes });
   }
 
   function scheduleAutosave(): void {
-    cancelAutosave ??= clock.startTimer(save, AUTOSAVE_INTERVAL_MS);
+    if (!isStopped) cancelAutosave ??= clock.startTimer(save, AUTOSAVE_INTERVAL_MS);
   }
 
   function stopAutosave(): void {
@@ -141,13 +143,18 @@ export function createEditSession(
     },
     save,
     finish,
-    start: () =>
-      combineSubscriptions(
+    start() {
+      isStopped = false;
+      return combineSubscriptions(
         time.subscribe(checkLock),
         appLifecycle.subscribe((state) => {
           if (state !== 'active') save();
         }),
-        stopAutosave,
-      ),
+        () => {
+          isStopped = true;
+          save();
+        },
+      );
+    },
   };
 }

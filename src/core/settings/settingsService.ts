@@ -6,11 +6,12 @@ export interface SettingsService extends Observable<DeviceSettings> {
   updateSettings(changes: Partial<DeviceSettings>): void;
 }
 
+export function readDeviceSettings(deviceStore: DeviceStore): DeviceSettings {
+  return { ...DEFAULT_DEVICE_SETTINGS, ...deviceStore.getItem('settings') };
+}
+
 export function createSettingsService(deviceStore: DeviceStore): SettingsService {
-  const { getValue, setValue, subscribe } = createObservable<DeviceSettings>({
-    ...DEFAULT_DEVICE_SETTINGS,
-    ...deviceStore.getItem('settings'),
-  });
+  const { getValue, setValue, subscribe } = createObservable(readDeviceSettings(deviceStore));
   return {
     getValue,
     subscribe,

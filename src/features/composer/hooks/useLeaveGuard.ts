@@ -1,0 +1,58 @@
+import { type NavigationAction, useNavigation, usePreventRemove } from '@react-navigation/native';
+import { useState } from 'react';
+
+import type { EditSession } from '../../../core/journal/editSession';
+import { isContentEmpty } from '../../../core/journal/entryContent';
+import { useServices } from '../../../hooks/useServices';
+import { useToast } from '../../../hooks/useToast';
+
+export type LeaveQuestion = 'unsaved' | 'emptied';
+
+interface LeaveGuard {
+  /** What must be confirmed before the Composer closes, if anything. */
+  question: LeaveQuestion | null;
+  confirmLeaving(): Promise<void>;
+  cancelLeaving(): void;
+}
+
+/** Holds every way out of the Composer until the content is saved or the user has decided. */
+export function useLeaveGuard(session: EditSession): LeaveGuard {
+  const navigation = useNavigation();
+  const { entries } = useServices();
+  const { showError } = useToast();
+  const [prompt, setPrompt] = useState<{ question: LeaveQuestion; action: NavigationAction }>();
+
+  function leave(action: NavigationAction): void {
+    // A second tap on Done arrives after the first has closed the Composer.
+    const isOpen = navigation.getState()?.routes.some((route) => route.name === 'Composer');
+    if (isOpen) navigation.dispatch(action);
+  }
+
+  usePreventRemove(true, async ({ data: { action } }) => {
+    const { entry, content, isLocked } = session.getValue();
+    if (entry.state === 'unlocked' && !isLocked && isContentEmpty(content)) {
+      setPrompt({ question: 'emptied', action });
+    } else if (await session.finish()) {
+      leave(action);
+    } else {
+      setPrompt({ question: 'unsaved', action });
+    }
+  });
+
+  async function confirmLeaving(): Promise<void> {
+    if (!prompt) return;
+    setPrompt(undefined);
+    try {
+      if (prompt.question === 'emptied') await entries.deleteEntry(session.getValue().entry.id);
+      leave(prompt.action);
+    } catch (error) {
+      showError(error);
+    }
+  }
+
+  return {
+    question: prompt?.question ?? null,
+    confirmLeaving,
+    cancelLeaving: () => setPrompt(undefined),
+  };
+}

@@ -1,0 +1,5 @@
+import { ComposerScreen } from './screens/ComposerScreen';
+
+export const composerRoutes = {
+  Composer: { screen: ComposerScreen, options: { presentation: 'fullScreenModal' } },
+} as const;

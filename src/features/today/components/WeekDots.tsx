@@ -1,0 +1,67 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { AppText } from '../../../components/AppText';
+import { addDaysToKey, listWeekDayKeys } from '../../../core/time/dayKey';
+import { useDayRecordsQuery } from '../../../hooks/journalQueries';
+import { useFormatters } from '../../../hooks/useFormatters';
+import type { DayKey } from '../../../models/Time';
+import { spacing, useAppTheme } from '../../../theme';
+
+const DOT_SIZE = 10;
+
+interface WeekDotsProps {
+  todayKey: DayKey;
+}
+
+export function WeekDots({ todayKey }: WeekDotsProps): ReactElement {
+  const { t } = useTranslation();
+  const { colors } = useAppTheme();
+  const { firstWeekday, formatDate } = useFormatters();
+  const { data: dayRecords = [] } = useDayRecordsQuery(addDaysToKey(todayKey, -6), todayKey);
+
+  return (
+    <View style={styles.week}>
+      {listWeekDayKeys(todayKey, firstWeekday).map((dayKey) => {
+        const qualifies = dayRecords.some((day) => day.dayKey === dayKey && day.qualifies);
+        const emptyColor = dayKey > todayKey ? colors.outlineVariant : colors.outline;
+        return (
+          <View
+            key={dayKey}
+            accessible
+            role="img"
+            aria-label={t(qualifies ? 'journal.today.dayWritten' : 'journal.today.dayNotWritten', {
+              date: formatDate(dayKey, 'weekday'),
+            })}
+            style={styles.day}
+          >
+            <AppText
+              variant="overline"
+              color={dayKey === todayKey ? 'onSurface' : 'onSurfaceVariant'}
+              maxFontSizeMultiplier={1.5}
+              style={styles.letter}
+            >
+              {formatDate(dayKey, 'narrowWeekday')}
+            </AppText>
+            <View
+              style={[
+                styles.dot,
+                qualifies
+                  ? { backgroundColor: colors.primary, borderColor: colors.primary }
+                  : { borderColor: emptyColor },
+              ]}
+            />
+          </View>
+        );
+      })}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  week: { flexDirection: 'row', justifyContent: 'center', marginBottom: spacing.xs },
+  day: { width: 32, alignItems: 'center', gap: spacing.xs },
+  letter: { letterSpacing: 0 },
+  dot: { width: DOT_SIZE, height: DOT_SIZE, borderRadius: DOT_SIZE / 2, borderWidth: 1 },
+});

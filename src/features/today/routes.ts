@@ -1,0 +1,5 @@
+import { TodayScreen } from './screens/TodayScreen';
+
+export const todayRoutes = {
+  Today: { screen: TodayScreen },
+};
