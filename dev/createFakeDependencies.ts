@@ -1,16 +1,22 @@
 import type { AppLifecycleState } from '../src/core/platform/AppLifecycle';
 import type { Dependencies } from '../src/core/platform/Dependencies';
 import { createObservable, type MutableObservable } from '../src/core/util/observable';
+import { createFakeAudioPlayer, type FakeAudioPlayer } from './fakeAudioPlayer';
+import { createFakeAudioRecorder, type FakeAudioRecorder } from './fakeAudioRecorder';
 import { createFakeBilling, type FakeBilling } from './fakeBilling';
 import { createFakeBiometrics, type FakeBiometrics } from './fakeBiometrics';
+import { createFakeCamera, type FakeCamera } from './fakeCamera';
 import type { DevFileStore } from './fakeFileStore';
 import { createFakeGeolocation, type FakeGeolocation } from './fakeGeolocation';
 import { createFakeHaptics, type FakeHaptics } from './fakeHaptics';
 import { createFakeInstagramStories, type FakeInstagramStories } from './fakeInstagramStories';
+import { createFakeMediaProcessor, type FakeMediaProcessor } from './fakeMediaProcessor';
 import { createFakePermissions, type FakePermissions } from './fakePermissions';
+import { createFakePhotoPicker, type FakePhotoPicker } from './fakePhotoPicker';
 import { createFakePrivacyCover, type FakePrivacyCover } from './fakePrivacyCover';
 import { createFakeReminders, type FakeReminders } from './fakeReminders';
 import { createFakeShareSheet, type FakeShareSheet } from './fakeShareSheet';
+import { createStubMediaProcessor } from './stubMedia';
 
 /** The stand-ins that differ between Node and the browser. */
 export interface HostDependencies extends Pick<
@@ -22,13 +28,18 @@ export interface HostDependencies extends Pick<
 
 export interface FakeDependencies extends Dependencies {
   appLifecycle: MutableObservable<AppLifecycleState>;
+  audioPlayer: FakeAudioPlayer;
+  audioRecorder: FakeAudioRecorder;
   billing: FakeBilling;
   biometrics: FakeBiometrics;
+  camera: FakeCamera;
   fileStore: DevFileStore;
   geolocation: FakeGeolocation;
   haptics: FakeHaptics;
   instagramStories: FakeInstagramStories;
+  mediaProcessor: FakeMediaProcessor;
   permissions: FakePermissions;
+  photoPicker: FakePhotoPicker;
   privacyCover: FakePrivacyCover;
   reminders: FakeReminders;
   shareSheet: FakeShareSheet;
@@ -43,12 +54,17 @@ export function createFakeDependencies<Host extends HostDependencies>(
   return {
     appInfo: { version: '1.0.0', buildNumber: '1' },
     appLifecycle,
+    audioPlayer: createFakeAudioPlayer(clock, fileStore),
+    audioRecorder: createFakeAudioRecorder(clock, fileStore),
     billing: createFakeBilling(clock, keyValueStore),
     biometrics: createFakeBiometrics(appLifecycle),
+    camera: createFakeCamera(clock, fileStore),
     geolocation: createFakeGeolocation(clock),
     haptics: createFakeHaptics(),
     instagramStories: createFakeInstagramStories(fileStore),
+    mediaProcessor: createFakeMediaProcessor(clock, createStubMediaProcessor(fileStore)),
     permissions: createFakePermissions(),
+    photoPicker: createFakePhotoPicker(clock, fileStore),
     privacyCover: createFakePrivacyCover(appLifecycle),
     reminders: createFakeReminders(clock),
     shareSheet: createFakeShareSheet(fileStore),

@@ -1,12 +1,18 @@
 import type { NativeViews } from '../src/components/nativeViews/NativeViews';
+import { FakeCameraPreview } from './FakeCameraPreview';
 import { FakeLinearGradient } from './FakeLinearGradient';
+import { FakeTimePicker } from './FakeTimePicker';
+import { FakeVideoPlayer } from './FakeVideoPlayer';
 import type { FakeViewCapture } from './fakeViewCapture';
 import { FakeWindowOverlay } from './FakeWindowOverlay';
 
 export function createFakeViews(viewCapture: FakeViewCapture): NativeViews {
   return {
+    CameraPreview: FakeCameraPreview,
     CaptureView: viewCapture.CaptureView,
     LinearGradient: FakeLinearGradient,
+    TimePicker: FakeTimePicker,
+    VideoPlayer: FakeVideoPlayer,
     WindowOverlay: FakeWindowOverlay,
   };
 }

@@ -8,6 +8,7 @@ import { useStartEntry } from '../../../hooks/useStartEntry';
 import { useToday } from '../../../hooks/useToday';
 import { spacing } from '../../../theme';
 import { OnThisDaySection } from '../../onThisDay/components/OnThisDaySection';
+import { useReminderPresses } from '../../reminders/hooks/useReminderPresses';
 import { SyncBanner } from '../../sync/components/SyncBanner';
 import { ClockBanner } from '../components/ClockBanner';
 import { LockRing } from '../components/LockRing';
@@ -21,6 +22,7 @@ export function TodayScreen(): ReactElement {
   const today = useToday();
   const startEntry = useStartEntry();
   useLockHaptic();
+  useReminderPresses(startEntry);
 
   return (
     <Screen
