@@ -20,10 +20,10 @@ const DISPLAY_PRICES: Record<ProductId, string> = {
   'app.inkset.journal.credits.15': '$9.99',
 };
 
-export type FakePurchaseOutcome = 'purchase' | 'cancel' | 'refuse' | 'askToBuy';
+export const PURCHASE_OUTCOMES = ['purchase', 'cancel', 'refuse', 'askToBuy'] as const;
 
 export interface FakeBillingBehavior {
-  purchaseOutcome: FakePurchaseOutcome;
+  purchaseOutcome: (typeof PURCHASE_OUTCOMES)[number];
   isReachable: boolean;
   isSlow: boolean;
 }
@@ -42,6 +42,7 @@ export interface FakeBilling extends Billing {
   deliverPurchase(productId: string): StoreTransaction;
   approvePendingPurchases(): void;
   declinePendingPurchases(): void;
+  redeliverTransaction(transactionId: string): void;
   refundTransaction(transactionId: string): void;
   /** Moves the expiry of every subscription. Nothing renews by itself. */
   setExpiry(expiresAt: Timestamp): void;
@@ -189,6 +190,7 @@ export function createFakeBilling(clock: Clock, storage: KeyValueStore): FakeBil
       pendingProductIds.forEach(deliverPurchase);
     },
     declinePendingPurchases: () => updateState({ pendingProductIds: [] }),
+    redeliverTransaction: (id) => updateTransaction(id, {}),
     refundTransaction: (id) => updateTransaction(id, { revokedAt: clock.getDeviceTime() }),
     setExpiry: (expiresAt) =>
       getSubscriptions().forEach(({ id }) => updateTransaction(id, { expiresAt })),

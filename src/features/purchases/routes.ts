@@ -1,1 +1,7 @@
-export const purchasesRoutes = { Paywall: { screen: (): null => null } };
+import { CreditsStoreScreen } from './screens/CreditsStoreScreen';
+import { PaywallScreen } from './screens/PaywallScreen';
+
+export const purchasesRoutes = {
+  Paywall: { screen: PaywallScreen, options: { presentation: 'fullScreenModal' } },
+  CreditsStore: { screen: CreditsStoreScreen },
+} as const;

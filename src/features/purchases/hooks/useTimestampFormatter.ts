@@ -1,0 +1,12 @@
+import type { DateStyle } from '../../../core/time/formatters';
+import { getLocalDayKey } from '../../../core/time/wallClock';
+import { useFormatters } from '../../../hooks/useFormatters';
+import { useToday } from '../../../hooks/useToday';
+import type { Timestamp } from '../../../models/Time';
+
+/** Returns a function that formats the date of a timestamp in the device's time zone. */
+export function useTimestampFormatter(): (timestamp: Timestamp, style: DateStyle) => string {
+  const { formatDate } = useFormatters();
+  const { timeZone } = useToday();
+  return (timestamp, style) => formatDate(getLocalDayKey(timestamp, timeZone), style);
+}
