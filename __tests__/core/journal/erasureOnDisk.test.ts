@@ -1,0 +1,107 @@
+import { mkdtempSync, readdirSync, readFileSync, rmSync } from 'node:fs';
+import { tmpdir } from 'node:os';
+import path from 'node:path';
+
+import { eraseAllEntries } from '../../../src/core/journal/erasure';
+import type { Attachment } from '../../../src/models/Attachment';
+import { registerCleanup } from '../../support/cleanup';
+import {
+  createContent,
+  createTestServices,
+  seedEntry,
+  writeTestEntry,
+} from '../../support/testServices';
+
+/** The search index stores a term without the prefix that it shares with the previous term. */
+const SECRET_SUFFIX = 'xylophonequartz';
+
+async function createServicesOnDisk() {
+  const directory = mkdtempSync(path.join(tmpdir(), 'inkset-erasure-'));
+  registerCleanup(() => rmSync(directory, { recursive: true }));
+  const services = await createTestServices({ databasePath: path.join(directory, 'inkset.db') });
+
+  /** The names of the database and log files that contain the secret. */
+  function findLeakingFiles() {
+    return readdirSync(directory, { withFileTypes: true })
+      .filter((file) => file.isFile())
+      .map((file) => file.name)
+      .filter((name) => readFileSync(path.join(directory, name)).includes(SECRET_SUFFIX));
+  }
+  return { ...services, findLeakingFiles };
+}
+
+type Services = Awaited<ReturnType<typeof createServicesOnDisk>>;
+
+async function storeMediaFile({ device, media }: Services) {
+  const capturePath = `${device.fileStore.temporaryDirectory}/capture.jpg`;
+  await device.fileStore.writeText(capturePath, 'pixels');
+  return media.storeFile(capturePath, 'jpg');
+}
+
+const writeSecret: Record<string, (services: Services) => Promise<unknown>> = {
+  'an open entry': (services) => writeTestEntry(services, `a${SECRET_SUFFIX}`),
+  'a locked entry that spans overflow pages': (services) =>
+    seedEntry(services, '2027-01-05T09:00Z', `b${SECRET_SUFFIX} `.repeat(4000)),
+  'an overwritten autosave': async (services) => {
+    const entry = await writeTestEntry(services, `c${SECRET_SUFFIX}`);
+    await services.entries.saveContent(entry, createContent('Harmless'));
+  },
+  'an entry that was deleted earlier': async (services) => {
+    const entry = await writeTestEntry(services, `d${SECRET_SUFFIX}`);
+    await services.entries.deleteEntry(entry.id);
+  },
+  'a place name': (services) =>
+    seedEntry(services, '2027-01-05T09:00Z', 'Harmless', {
+      location: {
+        placeName: `e${SECRET_SUFFIX}`,
+        lat: null,
+        lon: null,
+        accuracyM: null,
+      },
+    }),
+};
+
+it.each(Object.keys(writeSecret))(
+  'leaves no text of %s in the database file or its log',
+  async (name) => {
+    const services = await createServicesOnDisk();
+    await writeSecret[name]!(services);
+    expect(services.findLeakingFiles()).not.toEqual([]);
+
+    await eraseAllEntries(services);
+
+    expect(services.findLeakingFiles()).toEqual([]);
+  },
+);
+
+it('leaves no attachment or thumbnail in the media directory', async () => {
+  const services = await createServicesOnDisk();
+  const { fileStore } = services.device;
+  const photo: Attachment = {
+    id: 'photo',
+    entryId: 'entry',
+    kind: 'photo',
+    localPath: await storeMediaFile(services),
+    thumbnailPath: await storeMediaFile(services),
+    durationSec: null,
+    waveform: [],
+    split: false,
+    width: 100,
+    height: 100,
+  };
+  await seedEntry(services, '2027-01-05T09:00Z', '', { id: 'entry', attachments: [photo] });
+
+  await eraseAllEntries(services);
+
+  expect(await fileStore.listDirectory(fileStore.mediaDirectory)).toEqual([]);
+});
+
+it('leaves no capture that was stored but never attached', async () => {
+  const services = await createServicesOnDisk();
+  const { fileStore } = services.device;
+  await storeMediaFile(services);
+
+  await eraseAllEntries(services);
+
+  expect(await fileStore.listDirectory(fileStore.mediaDirectory)).toEqual([]);
+});
