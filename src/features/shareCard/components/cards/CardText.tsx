@@ -1,0 +1,47 @@
+import type { ReactElement, Ref } from 'react';
+import { type StyleProp, Text, type TextInstance, type TextStyle } from 'react-native';
+
+import { getTextDirection } from '../../../../core/cards/cardContent';
+import type { TextMark, TextRun } from '../../../../models/RichText';
+import { getMarkStyle } from '../../../../theme';
+
+export interface CardTypeface {
+  base: TextStyle;
+  lineHeightRatio: number;
+  /** Replace a face that the font lacks. iOS synthesizes neither bold nor italic. */
+  markOverrides?: Partial<Record<TextMark, TextStyle>>;
+}
+
+interface CardTextProps {
+  ref?: Ref<TextInstance>;
+  runs: TextRun[];
+  typeface: CardTypeface;
+  fontSize: number;
+  style?: StyleProp<TextStyle>;
+}
+
+export function getLineHeight(typeface: CardTypeface, fontSize: number): number {
+  return Math.round(fontSize * typeface.lineHeightRatio);
+}
+
+export function CardText({ ref, runs, typeface, fontSize, style }: CardTextProps): ReactElement {
+  const writingDirection = getTextDirection(runs);
+  const textStyle: TextStyle = {
+    fontSize,
+    lineHeight: getLineHeight(typeface, fontSize),
+    writingDirection,
+    textAlign: writingDirection === 'rtl' ? 'right' : 'left',
+  };
+  return (
+    <Text ref={ref} allowFontScaling={false} style={[textStyle, typeface.base, style]}>
+      {runs.map(({ text, marks }, index) => (
+        <Text
+          key={index}
+          style={[getMarkStyle(marks), marks.map((mark) => typeface.markOverrides?.[mark])]}
+        >
+          {text}
+        </Text>
+      ))}
+    </Text>
+  );
+}
