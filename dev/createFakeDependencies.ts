@@ -6,6 +6,8 @@ import { createFakeAudioRecorder, type FakeAudioRecorder } from './fakeAudioReco
 import { createFakeBilling, type FakeBilling } from './fakeBilling';
 import { createFakeBiometrics, type FakeBiometrics } from './fakeBiometrics';
 import { createFakeCamera, type FakeCamera } from './fakeCamera';
+import { createFakeCloud, type FakeCloud } from './fakeCloud';
+import { createFakeCloudServer, type FakeCloudServer } from './fakeCloudServer';
 import type { DevFileStore } from './fakeFileStore';
 import { createFakeGeolocation, type FakeGeolocation } from './fakeGeolocation';
 import { createFakeHaptics, type FakeHaptics } from './fakeHaptics';
@@ -24,6 +26,8 @@ export interface HostDependencies extends Pick<
   'clock' | 'deviceLocale' | 'keyValueStore' | 'openSqlConnection'
 > {
   fileStore: DevFileStore;
+  /** Another device's `cloud.server`, to share its iCloud account. */
+  cloudServer?: FakeCloudServer;
 }
 
 export interface FakeDependencies extends Dependencies {
@@ -33,6 +37,7 @@ export interface FakeDependencies extends Dependencies {
   billing: FakeBilling;
   biometrics: FakeBiometrics;
   camera: FakeCamera;
+  cloud: FakeCloud;
   fileStore: DevFileStore;
   geolocation: FakeGeolocation;
   haptics: FakeHaptics;
@@ -51,6 +56,7 @@ export function createFakeDependencies<Host extends HostDependencies>(
 ): FakeDependencies & Host {
   const { clock, fileStore, keyValueStore } = host;
   const appLifecycle = createObservable<AppLifecycleState>('active');
+  const cloud = createFakeCloud(host.cloudServer ?? createFakeCloudServer(clock), fileStore);
   return {
     appInfo: { version: '1.0.0', buildNumber: '1' },
     appLifecycle,
@@ -59,10 +65,14 @@ export function createFakeDependencies<Host extends HostDependencies>(
     billing: createFakeBilling(clock, keyValueStore),
     biometrics: createFakeBiometrics(appLifecycle),
     camera: createFakeCamera(clock, fileStore),
+    cloud,
+    cloudFiles: cloud.files,
+    cloudRecords: cloud.records,
     geolocation: createFakeGeolocation(clock),
     haptics: createFakeHaptics(),
     instagramStories: createFakeInstagramStories(fileStore),
     mediaProcessor: createFakeMediaProcessor(clock, createStubMediaProcessor(fileStore)),
+    network: cloud.network,
     permissions: createFakePermissions(),
     photoPicker: createFakePhotoPicker(clock, fileStore),
     privacyCover: createFakePrivacyCover(appLifecycle),

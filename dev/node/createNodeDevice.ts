@@ -1,13 +1,17 @@
 import { createTranslator } from '../../src/core/i18n/createTranslator';
 import type { RegionalFormat } from '../../src/core/platform/DeviceLocale';
 import { openServices, type Services } from '../../src/core/services';
-import { createFakeDependencies, type FakeDependencies } from '../createFakeDependencies';
+import {
+  createFakeDependencies,
+  type FakeDependencies,
+  type HostDependencies,
+} from '../createFakeDependencies';
 import { createFakeClock, type FakeClock } from '../fakeClock';
 import { createFakeFileStore } from '../fakeFileStore';
 import { createFakeKeyValueStore } from '../fakeKeyValueStore';
 import { createNodeSqlite, type NodeSqlite } from './nodeSqlite';
 
-export interface NodeDeviceOptions {
+export interface NodeDeviceOptions extends Pick<HostDependencies, 'cloudServer'> {
   now?: string;
   timeZone?: string;
   regionalFormat?: Partial<RegionalFormat>;
@@ -28,10 +32,12 @@ export function createNodeDevice({
   timeZone = 'Europe/London',
   regionalFormat,
   databasePath,
+  cloudServer,
 }: NodeDeviceOptions = {}): NodeDevice {
   const sqlite = createNodeSqlite(databasePath);
   return createFakeDependencies({
     clock: createFakeClock(now, timeZone),
+    cloudServer,
     deviceLocale: {
       getRegionalFormat: () => ({
         uses24HourClock: false,

@@ -1,9 +1,17 @@
 import type { ReactNode } from 'react';
 
+import { AttachmentControls } from './AttachmentControls';
 import type { PanelProps } from './PanelProps';
+import { PermissionControls } from './PermissionControls';
+import { ShareControls } from './ShareControls';
 
 /** The controls of each feature's fakes. */
 export function PanelSections(props: PanelProps): ReactNode {
-  void props;
-  return null;
+  return (
+    <>
+      <PermissionControls {...props} />
+      <AttachmentControls {...props} />
+      <ShareControls {...props} />
+    </>
+  );
 }

@@ -6,6 +6,8 @@ import { createNativeBilling } from './createNativeBilling';
 import { createNativeBiometrics } from './createNativeBiometrics';
 import { createNativeCamera } from './createNativeCamera';
 import { createNativeClock } from './createNativeClock';
+import { createNativeCloudFiles } from './createNativeCloudFiles';
+import { createNativeCloudRecords } from './createNativeCloudRecords';
 import { createNativeDeviceLocale } from './createNativeDeviceLocale';
 import { createNativeFileStore } from './createNativeFileStore';
 import { createNativeGeolocation } from './createNativeGeolocation';
@@ -13,6 +15,7 @@ import { createNativeHaptics } from './createNativeHaptics';
 import { createNativeInstagramStories } from './createNativeInstagramStories';
 import { createNativeKeyValueStore } from './createNativeKeyValueStore';
 import { createNativeMediaProcessor } from './createNativeMediaProcessor';
+import { createNativeNetwork } from './createNativeNetwork';
 import { createNativePermissions } from './createNativePermissions';
 import { createNativePhotoPicker } from './createNativePhotoPicker';
 import { createNativePrivacyCover } from './createNativePrivacyCover';
@@ -35,6 +38,8 @@ export function createNativeDependencies(metaAppId: string): Dependencies {
     biometrics: createNativeBiometrics(),
     camera: createNativeCamera(),
     clock,
+    cloudFiles: createNativeCloudFiles(),
+    cloudRecords: createNativeCloudRecords(),
     deviceLocale: createNativeDeviceLocale(),
     fileStore,
     geolocation: createNativeGeolocation(),
@@ -42,6 +47,7 @@ export function createNativeDependencies(metaAppId: string): Dependencies {
     instagramStories: createNativeInstagramStories(fileStore, metaAppId),
     keyValueStore: createNativeKeyValueStore(),
     mediaProcessor: createNativeMediaProcessor(),
+    network: createNativeNetwork(),
     openSqlConnection: openNativeSqlConnection,
     permissions: createNativePermissions(),
     photoPicker: createNativePhotoPicker(),

@@ -1,4 +1,5 @@
 import type { i18n } from 'i18next';
+import { v4 as createUuid } from 'uuid';
 
 import { createDayMonitor, type DayMonitor } from './journal/dayMonitor';
 import { createLockTimeService, type LockTimeService } from './journal/lockTimeService';
@@ -7,7 +8,7 @@ import { createPlaybackCoordinator, type PlaybackCoordinator } from './media/pla
 import type { Dependencies } from './platform/Dependencies';
 import { createSettingsService, type SettingsService } from './settings/settingsService';
 import type { Database } from './storage/database';
-import { createDeviceStore, type DeviceStore, getOrCreateDeviceId } from './storage/deviceStore';
+import { createDeviceStore, type DeviceStore } from './storage/deviceStore';
 import { createTimeService, type TimeService } from './time/timeService';
 
 /** What every feature service is built from. */
@@ -15,6 +16,7 @@ export interface CoreServices {
   dependencies: Dependencies;
   database: Database;
   translator: i18n;
+  /** New at each launch: a stored id would be cloned by a backup restored on a second device. */
   deviceId: string;
   deviceStore: DeviceStore;
   settings: SettingsService;
@@ -36,7 +38,7 @@ export async function createCoreServices(
     dependencies,
     database,
     translator,
-    deviceId: getOrCreateDeviceId(deviceStore),
+    deviceId: createUuid(),
     deviceStore,
     settings: createSettingsService(deviceStore),
     time,

@@ -8,18 +8,12 @@ import {
 } from '../../models/Entry';
 import type { Timestamp } from '../../models/Time';
 import { AppError } from '../errors';
-import type { Database, SqlReader } from '../storage/database';
+import type { Database, SqlReader, Transaction } from '../storage/database';
 import type { TimeService } from '../time/timeService';
 import { fixDayLockAt } from './dayRepository';
 import { assertContentLimits, isContentEmpty, isSameContent } from './entryContent';
 import { authorizeEdit } from './entryLock';
-import {
-  createNotFoundError,
-  findEntry,
-  getVisibleEntry,
-  listDayEntries,
-  saveLocalEntry,
-} from './entryRepository';
+import { findEntry, getVisibleEntry, listDayEntries, saveLocalEntry } from './entryRepository';
 import { createDeletedEntry, createEditedEntry } from './entryVersions';
 import { getNextAddedAt } from './erasure';
 import { resolveToday, type Today } from './today';
@@ -84,18 +78,32 @@ export function createEntryService(options: EntryServiceOptions): EntryService {
     };
   }
 
+  /** A draft's first save, or text being written while another device deleted all entries. */
+  async function addEntry(
+    transaction: Transaction,
+    baseEntry: Entry,
+    tombstone: Entry | null,
+  ): Promise<Entry> {
+    const earliestAddedAt = Math.max(time.getNow(), (tombstone?.erasedAt ?? 0) + 1);
+    await fixDayLockAt(transaction, baseEntry.dayKey, baseEntry.lockAt);
+    return {
+      ...baseEntry,
+      ...EMPTY_CONTENT,
+      otherVersions: [],
+      state: baseEntry.state === 'draft' ? 'open' : baseEntry.state,
+      addedAt: await getNextAddedAt(transaction, earliestAddedAt),
+    };
+  }
+
   function saveContent(baseEntry: Entry, content: EntryContent, startedAt = time.getNow()) {
     return database.runTransaction(async (transaction) => {
       assertContentLimits(content);
-      let storedEntry = await findEntry(transaction, baseEntry.id);
-      if (!storedEntry && baseEntry.state === 'draft') {
-        if (isContentEmpty(content)) return baseEntry;
-        const addedAt = await getNextAddedAt(transaction, time.getNow());
-        storedEntry = { ...baseEntry, state: 'open', addedAt };
-        await fixDayLockAt(transaction, baseEntry.dayKey, baseEntry.lockAt);
-      }
-      if (!storedEntry || storedEntry.erasedAt !== null) throw createNotFoundError(baseEntry.id);
-
+      const foundEntry = await findEntry(transaction, baseEntry.id);
+      const isStored = foundEntry !== null && foundEntry.erasedAt === null;
+      if (!isStored && isContentEmpty(content)) return baseEntry;
+      const storedEntry = isStored
+        ? foundEntry
+        : await addEntry(transaction, baseEntry, foundEntry);
       const updatedAt = authorizeEdit(storedEntry, startedAt, time.getNow());
       if (isSameContent(storedEntry, content)) return storedEntry;
       const entry = createEditedEntry(storedEntry, baseEntry, content, { updatedAt, deviceId });

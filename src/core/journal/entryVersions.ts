@@ -4,7 +4,6 @@ import {
   type EntryContent,
   type EntryVersion,
 } from '../../models/Entry';
-import type { Timestamp } from '../../models/Time';
 import { getPlainText } from '../richText/textRuns';
 import { getContent } from './entryContent';
 
@@ -67,12 +66,13 @@ export function createDeletedEntry(entry: Entry, stamp: VersionStamp): Entry {
 }
 
 /** An erasure tombstone, which ignores the lock and counts toward nothing. */
-export function createErasedEntry(entry: Entry, erasedAt: Timestamp): Entry {
+export function createErasedEntry(entry: Entry): Entry {
   return {
     ...applyVersion(entry, { ...entry, ...EMPTY_CONTENT, deleted: true }),
     otherVersions: [],
     state: 'locked',
     importBatchId: null,
-    erasedAt: Math.max(erasedAt, entry.addedAt),
+    // Not the current time: a clock set forward would make the tombstone erase later restores.
+    erasedAt: entry.addedAt,
   };
 }

@@ -26,7 +26,6 @@ export async function getNextAddedAt(reader: SqlReader, now: Timestamp): Promise
 /** Replaces each entry that satisfies the SQL `condition` with a tombstone, queued for upload. */
 export async function eraseEntries(
   transaction: Transaction,
-  erasedAt: Timestamp,
   condition: string,
   parameters: SqlValue[],
 ): Promise<void> {
@@ -39,7 +38,7 @@ export async function eraseEntries(
     );
     if (entries.length === 0) return;
     for (const entry of entries) {
-      await saveLocalEntry(transaction, createErasedEntry(entry, erasedAt));
+      await saveLocalEntry(transaction, createErasedEntry(entry));
       lastEntryId = entry.id;
     }
   }
@@ -65,10 +64,9 @@ export async function purgeErasedData({ database, media }: ErasureServices): Pro
 export async function eraseAllEntries(services: ErasureServices): Promise<void> {
   const { database, time } = services;
   await database.runTransaction(async (transaction) => {
-    const erasedAt = await getNextAddedAt(transaction, time.getNow());
-    await eraseEntries(transaction, erasedAt, 'TRUE', []);
+    await eraseEntries(transaction, 'TRUE', []);
     await eraseDayHistory(transaction, time.getTodayKey());
-    await writeJournalValue(transaction, 'erasedAt', erasedAt);
+    await writeJournalValue(transaction, 'erasedAt', time.getNow());
     await markPending(transaction, 'journalValue', 'erasedAt');
   });
   await purgeErasedData(services);

@@ -1,5 +1,3 @@
-import { v4 as createUuid } from 'uuid';
-
 import type { Entitlement } from '../../models/Entitlement';
 import type { DeviceSettings } from '../../models/Settings';
 import type { DayKey, Timestamp } from '../../models/Time';
@@ -13,7 +11,6 @@ export interface TimeAnchor {
 
 /** Every key of the key-value store, with the type of its JSON value. None of them syncs. */
 interface DeviceStoreSchema {
-  deviceId: string;
   entitlement: Entitlement;
   latestDayKey: DayKey;
   settings: Partial<DeviceSettings>;
@@ -35,10 +32,4 @@ export function createDeviceStore(keyValueStore: KeyValueStore): DeviceStore {
       keyValueStore.setString(key, JSON.stringify(value));
     },
   };
-}
-
-export function getOrCreateDeviceId(deviceStore: DeviceStore): string {
-  const deviceId = deviceStore.getItem('deviceId') ?? createUuid();
-  deviceStore.setItem('deviceId', deviceId);
-  return deviceId;
 }
