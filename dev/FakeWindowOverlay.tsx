@@ -1,8 +1,9 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { Modal } from 'react-native';
 
 import type { WindowOverlayProps } from '../src/components/nativeViews/WindowOverlay';
 
+/** In the browser, the modal that mounts last is above the others. */
 export function FakeWindowOverlay({ children }: WindowOverlayProps): ReactElement {
-  return <View style={StyleSheet.absoluteFill}>{children}</View>;
+  return <Modal aria-label="Inkset">{children}</Modal>;
 }

@@ -94,6 +94,20 @@ describe('with the lock on', () => {
     expect(biometrics.promptCount.getValue()).toBe(2);
   });
 
+  it('resolves waitUntilUnlocked only after authentication', async () => {
+    const { appLock, biometrics } = await launchServices(true, 'cancel');
+    const onUnlocked = jest.fn();
+    appLock.waitUntilUnlocked().then(onUnlocked);
+    await appLock.unlockApp();
+    expect(onUnlocked).not.toHaveBeenCalled();
+
+    biometrics.promptResponse.setValue('authenticate');
+    await appLock.unlockApp();
+    await flushPromises();
+
+    expect(onUnlocked).toHaveBeenCalledTimes(1);
+  });
+
   it('still prompts, for the passcode, after the enrollment is removed', async () => {
     const { appLock, biometrics, setLifecycleStates } = await launchServices(true);
     biometrics.status.setValue('notEnrolled');

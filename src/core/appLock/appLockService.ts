@@ -10,6 +10,8 @@ export type AppLockState =
 export interface AppLockService extends Observable<AppLockState> {
   /** Prompts, unless the app is unlocked or the prompt is already open. Never rejects. */
   unlockApp(): Promise<void>;
+  /** Await it before presenting a system sheet after slow work, or the sheet covers the gate. */
+  waitUntilUnlocked(): Promise<void>;
   /** Resolves true at once while the lock is off, and false when the user cancels the prompt. */
   confirmIdentity(reason: string): Promise<boolean>;
   /** Authenticates first, and changes nothing when the user cancels the prompt. */
@@ -66,6 +68,17 @@ export function createAppLockService(core: CoreServices): AppLockService {
     promptIfDue();
   }
 
+  async function waitUntilUnlocked(): Promise<void> {
+    if (!getValue().isLocked) return;
+    await new Promise<void>((resolve) => {
+      const unsubscribe = subscribe(({ isLocked }) => {
+        if (isLocked) return;
+        unsubscribe();
+        resolve();
+      });
+    });
+  }
+
   async function confirmIdentity(reason: string): Promise<boolean> {
     return !isLockEnabled() || (await biometrics.authenticate(reason)) !== 'cancelled';
   }
@@ -92,6 +105,7 @@ export function createAppLockService(core: CoreServices): AppLockService {
     getValue,
     subscribe,
     unlockApp,
+    waitUntilUnlocked,
     confirmIdentity,
     setLockEnabled: (isEnabled) => (isEnabled ? enableLock() : disableLock()),
     start() {

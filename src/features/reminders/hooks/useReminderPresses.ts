@@ -1,13 +1,18 @@
+import { useNavigation } from '@react-navigation/native';
 import { useEffect, useEffectEvent } from 'react';
 
 import { useObservableSelector } from '../../../hooks/useObservable';
 import { useServices } from '../../../hooks/useServices';
 
-/** Calls `onPress` for a pressed reminder, once the app is unlocked. */
+/** Calls `onPress` for a pressed reminder, once the app is unlocked, unless the user is writing. */
 export function useReminderPresses(onPress: () => void): void {
   const { appLock, reminders } = useServices();
   const isLocked = useObservableSelector(appLock, (state) => state.isLocked);
-  const handlePress = useEffectEvent(onPress);
+  const navigation = useNavigation();
+  const handlePress = useEffectEvent(() => {
+    const isComposerOpen = navigation.getState()?.routes.some(({ name }) => name === 'Composer');
+    if (!isComposerOpen) onPress();
+  });
 
   useEffect(() => {
     // A modal that opens while the gate is showing would be presented above it.
