@@ -14,6 +14,7 @@ const PROGRESS_INTERVAL_MS = 100;
 export function NativeVideoPlayer({
   uri,
   isPaused,
+  isLooping,
   onProgress,
   onEnd,
   onError,
@@ -30,11 +31,13 @@ export function NativeVideoPlayer({
     <Video
       source={source}
       paused={isPaused}
+      repeat={isLooping}
       resizeMode="cover"
       disableAudioSessionManagement
       progressUpdateInterval={PROGRESS_INTERVAL_MS}
       onProgress={({ currentTime }) => onProgress(currentTime)}
-      onEnd={onEnd}
+      // The library also reports the end of each repetition.
+      onEnd={isLooping ? undefined : onEnd}
       onError={({ error }) => onError(new Error(`Cannot play ${uri}`, { cause: error }))}
       style={style}
     />

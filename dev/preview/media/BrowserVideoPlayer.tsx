@@ -6,6 +6,7 @@ import type { VideoPlayerProps } from '../../../src/components/nativeViews/Video
 export function BrowserVideoPlayer({
   uri,
   isPaused,
+  isLooping,
   onProgress,
   onEnd,
   onError,
@@ -27,6 +28,7 @@ export function BrowserVideoPlayer({
       <video
         ref={videoRef}
         src={uri}
+        loop={isLooping}
         playsInline
         onTimeUpdate={(event) => onProgress(event.currentTarget.currentTime)}
         onEnded={onEnd}

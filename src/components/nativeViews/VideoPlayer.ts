@@ -4,6 +4,8 @@ import type { StyleProp, ViewStyle } from 'react-native';
 export interface VideoPlayerProps {
   uri: string;
   isPaused: boolean;
+  /** A looping video never calls `onEnd`. */
+  isLooping: boolean;
   onProgress: (positionSec: number) => void;
   onEnd: () => void;
   onError: (error: Error) => void;

@@ -1,4 +1,4 @@
-import type { Attachment } from '../../models/Attachment';
+import type { CapturedMedia } from '../attachments/attachmentEdits';
 import {
   createTemporaryPath,
   deleteTemporaryFiles,
@@ -16,7 +16,7 @@ const MAX_THUMBNAIL_SIDE_PX = 560;
 export async function storePhoto(
   { dependencies: { fileStore, mediaProcessor }, media }: MediaProcessingServices,
   sourcePath: string,
-): Promise<Omit<Attachment, 'id' | 'entryId'>> {
+): Promise<CapturedMedia> {
   const photoPath = createTemporaryPath(fileStore, 'jpg');
   const thumbnailPath = createTemporaryPath(fileStore, 'jpg');
   try {

@@ -1,4 +1,4 @@
-import type { Attachment } from '../../models/Attachment';
+import type { CapturedMedia } from '../attachments/attachmentEdits';
 import {
   createTemporaryPath,
   deleteTemporaryFiles,
@@ -17,7 +17,7 @@ export async function storeVideo(
   { dependencies: { fileStore, mediaProcessor }, media }: MediaProcessingServices,
   videoPath: string,
   { split }: { split: boolean },
-): Promise<Omit<Attachment, 'id' | 'entryId'>> {
+): Promise<CapturedMedia> {
   const posterPath = createTemporaryPath(fileStore, 'jpg');
   try {
     const videoInfo = await mediaProcessor.inspectVideo(videoPath);

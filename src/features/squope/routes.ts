@@ -1,1 +1,5 @@
-export const squopeRoutes = {};
+import { SquopeCameraScreen } from './screens/SquopeCameraScreen';
+
+export const squopeRoutes = {
+  SquopeCamera: { screen: SquopeCameraScreen, options: { presentation: 'fullScreenModal' } },
+} as const;

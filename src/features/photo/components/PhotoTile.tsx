@@ -1,12 +1,53 @@
-import type React from 'react';
-import type { Attachment } from '../../../models/Attachment';
+import { useNavigation } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Image, StyleSheet, View } from 'react-native';
 
-interface PhotoTileProps {
-  attachment: Attachment;
-  variant: 'row' | 'composer' | 'detail';
+import { getTileSize, type PictureTileProps } from '../../../components/pictureTile';
+import { PressableOpacity } from '../../../components/PressableOpacity';
+import { useMediaUri } from '../../../hooks/useMediaUri';
+import { radii, useAppTheme } from '../../../theme';
+import { MediaPlaceholder } from '../../sync/components/MediaPlaceholder';
+
+export function PhotoTile({ attachment, variant }: PictureTileProps): ReactElement {
+  const { t } = useTranslation();
+  const { colors } = useAppTheme();
+  const navigation = useNavigation();
+  const { localPath, thumbnailPath } = attachment;
+  const { data: uri, isError } = useMediaUri(
+    variant === 'detail' ? localPath : (thumbnailPath ?? localPath),
+  );
+  const frame = [
+    getTileSize({ attachment, variant }),
+    variant === 'detail' ? styles.largeFrame : styles.smallFrame,
+    { backgroundColor: colors.surfaceVariant },
+  ];
+
+  if (uri === null || isError) return <MediaPlaceholder attachment={attachment} style={frame} />;
+
+  const image = uri && (
+    <Image source={{ uri }} style={styles.image} accessibilityIgnoresInvertColors aria-hidden />
+  );
+  if (variant === 'row') {
+    return (
+      <View accessible role="img" aria-label={t('camera.photo.label')} style={frame}>
+        {image}
+      </View>
+    );
+  }
+  return (
+    <PressableOpacity
+      aria-label={t('camera.photo.view')}
+      onPress={() => navigation.navigate('PhotoViewer', { attachment })}
+      style={frame}
+    >
+      {image}
+    </PressableOpacity>
+  );
 }
 
-export function PhotoTile(props: PhotoTileProps): React.ReactNode {
-  void props;
-  return null;
-}
+const styles = StyleSheet.create({
+  smallFrame: { borderRadius: radii.tile, overflow: 'hidden' },
+  largeFrame: { borderRadius: radii.card, overflow: 'hidden' },
+  image: { position: 'absolute', width: '100%', height: '100%' },
+});
