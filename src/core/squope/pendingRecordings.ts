@@ -70,3 +70,7 @@ export async function readPendingRecording(
 export function deletePendingRecording(fileStore: FileStore, id: string): Promise<void> {
   return fileStore.deletePath(getDirectory(fileStore, id));
 }
+
+export function deleteAllPendingRecordings(fileStore: FileStore): Promise<void> {
+  return fileStore.deletePath(getRootDirectory(fileStore));
+}
