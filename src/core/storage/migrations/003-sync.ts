@@ -1,1 +1,37 @@
-export const syncMigration: string[] = [];
+export const syncMigration = [
+  `CREATE TABLE sync_state (value TEXT NOT NULL) STRICT`,
+  `INSERT INTO sync_state (value) VALUES ('{}')`,
+
+  // What this device knows about each iCloud record. created_at and modified_at are server time.
+  `CREATE TABLE synced_records (
+    name TEXT PRIMARY KEY,
+    created_at INTEGER NOT NULL,
+    modified_at INTEGER NOT NULL,
+    is_created_here INTEGER NOT NULL,
+    is_readable INTEGER NOT NULL,
+    change_tag TEXT,
+    system_fields TEXT
+  ) STRICT`,
+  `CREATE INDEX unreadable_records ON synced_records (name) WHERE NOT is_readable`,
+
+  `ALTER TABLE attachment_files ADD COLUMN is_on_device INTEGER NOT NULL DEFAULT TRUE`,
+  `CREATE INDEX attachment_files_to_upload ON attachment_files (id)
+    WHERE is_on_device AND sync_state != 'synced'`,
+
+  // iCloud files that no entry refers to. delete_at is null until sync schedules the deletion.
+  `CREATE TABLE cloud_file_deletions (
+    file_name TEXT PRIMARY KEY,
+    entry_id TEXT NOT NULL,
+    delete_at INTEGER
+  ) STRICT, WITHOUT ROWID`,
+  `CREATE INDEX cloud_file_deletions_by_time ON cloud_file_deletions (delete_at)`,
+  `CREATE TRIGGER queue_cloud_file_deletion AFTER DELETE ON attachment_files BEGIN
+    INSERT OR IGNORE INTO cloud_file_deletions (file_name, entry_id)
+      VALUES (old.local_path, old.entry_id);
+    INSERT OR IGNORE INTO cloud_file_deletions (file_name, entry_id)
+      SELECT old.thumbnail_path, old.entry_id WHERE old.thumbnail_path IS NOT NULL;
+  END`,
+  `CREATE TRIGGER cancel_cloud_file_deletion AFTER INSERT ON attachment_files BEGIN
+    DELETE FROM cloud_file_deletions WHERE file_name IN (new.local_path, new.thumbnail_path);
+  END`,
+];

@@ -1,0 +1,36 @@
+import type { Attachment, AttachmentSyncState } from '../../models/Attachment';
+import type { CoreServices } from '../coreServices';
+import { listFilePaths } from '../media/attachmentFiles';
+import type { Database } from '../storage/database';
+
+export type AttachmentFiles = Pick<Attachment, 'id' | 'localPath' | 'thumbnailPath'>;
+
+export const FILE_COLUMNS =
+  'attachment_files.id, local_path AS localPath, thumbnail_path AS thumbnailPath';
+
+export function writeAttachmentState(
+  database: Database,
+  attachmentId: string,
+  state: { syncState: AttachmentSyncState; isOnDevice: boolean },
+): Promise<void> {
+  return database.runTransaction(async (transaction) => {
+    await transaction.execute(
+      'UPDATE attachment_files SET sync_state = ?, is_on_device = ? WHERE id = ?',
+      [state.syncState, Number(state.isOnDevice), attachmentId],
+    );
+    transaction.notifyChange('sync');
+  });
+}
+
+/** The attachment's files that are not on this device, thumbnail first. */
+export async function listMissingFiles(
+  { media, dependencies }: CoreServices,
+  attachment: AttachmentFiles,
+): Promise<string[]> {
+  const missingFiles: string[] = [];
+  for (const fileName of listFilePaths(attachment).reverse()) {
+    const fileInfo = await dependencies.fileStore.getFileInfo(media.getAbsolutePath(fileName));
+    if (!fileInfo) missingFiles.push(fileName);
+  }
+  return missingFiles;
+}

@@ -1,0 +1,13 @@
+function isObject(value: unknown): value is Record<string, unknown> {
+  return typeof value === 'object' && value !== null;
+}
+
+/** Compares two JSON values of the same type, ignoring the order of keys. */
+export function isDeepEqual<Value>(first: Value, second: Value): boolean {
+  if (!isObject(first) || !isObject(second)) return first === second;
+  const keys = Object.keys(first);
+  return (
+    keys.length === Object.keys(second).length &&
+    keys.every((key) => isDeepEqual(first[key], second[key]))
+  );
+}
