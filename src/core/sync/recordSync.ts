@@ -34,8 +34,8 @@ export function createRecordSync(services: CoreServices, binding: AccountBinding
   }
 
   async function exchangeRecords(context: SyncContext): Promise<number> {
-    await pullChanges(context);
     await serverClock.compareClocks(context);
+    await pullChanges(context);
     await database.runTransaction((transaction) => applyErasure(transaction, time));
     if ((await countPendingRecords(database)) === 0) return 0;
     // The account notification can arrive late, so an upload never relies on an earlier check.
