@@ -51,9 +51,7 @@ export function createFakeCloudZone(
 
   function writeRecord(name: string, payload: string): ServerRecord {
     const changeTag = createId();
-    const modifiedAt = getTime();
-    const createdAt = records.get(name)?.createdAt ?? modifiedAt;
-    const record = { name, payload, changeTag, systemFields: changeTag, createdAt, modifiedAt };
+    const record = { name, payload, changeTag, systemFields: changeTag, modifiedAt: getTime() };
     records.set(name, record);
     logChange(name);
     return record;

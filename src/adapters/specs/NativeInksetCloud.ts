@@ -4,7 +4,6 @@ export type NativeRecordMetadata = {
   name: string;
   changeTag: string;
   systemFields: string;
-  createdAt: number;
   modifiedAt: number;
 };
 
@@ -12,7 +11,6 @@ export type NativeServerRecord = {
   name: string;
   changeTag: string;
   systemFields: string;
-  createdAt: number;
   modifiedAt: number;
   payload: string;
 };

@@ -12,13 +12,13 @@ export const CLOUD_ACCOUNT_STATUSES = [
 
 export type CloudAccountStatus = (typeof CLOUD_ACCOUNT_STATUSES)[number];
 
-/** What the server assigns to a saved record. Both times are server time. */
+/** What the server assigns to a saved record. */
 export interface RecordMetadata {
   name: string;
   changeTag: string;
   /** Opaque. The next save of this record must carry it. */
   systemFields: string;
-  createdAt: Timestamp;
+  /** Server time. */
   modifiedAt: Timestamp;
 }
 

@@ -13,16 +13,12 @@ import { readSyncState, updateSyncState } from './syncState';
 
 const SYNCED_RECORD = `SELECT 1 FROM synced_records WHERE name = 'entry_' || entries.id`;
 
-/** A restore or an import reuses a record, so only its latest upload dates such an entry. */
-const WAS_UPLOADED_BEFORE = `EXISTS (${SYNCED_RECORD} AND CASE
-  WHEN entries.source = 'written' THEN synced_records.created_at < ?
-  ELSE modified_at < ? AND NOT EXISTS (
-    SELECT 1 FROM pending_changes WHERE record_type = 'entry' AND record_id = entries.id)
-  END)`;
+/** A pending change can be a restore, which the server's copy says nothing about. */
+const WAS_UPLOADED_BEFORE = `EXISTS (${SYNCED_RECORD} AND modified_at < ?) AND NOT EXISTS (
+  SELECT 1 FROM pending_changes WHERE record_type = 'entry' AND record_id = entries.id)`;
 
 /** `added_at` is comparable only where this device's clock stamped it. */
-const WAS_ADDED_HERE_BEFORE = `added_at < ? AND NOT EXISTS (
-  ${SYNCED_RECORD} AND NOT (is_created_here AND entries.source = 'written'))`;
+const WAS_ADDED_HERE_BEFORE = `added_at < ? AND NOT EXISTS (${SYNCED_RECORD} AND was_fetched)`;
 
 export async function hasLocalErasure(reader: SqlReader): Promise<boolean> {
   const { knownErasedAt } = await readSyncState(reader);
@@ -54,10 +50,10 @@ export async function applyErasure(transaction: Transaction, time: TimeService):
     await readSyncState(transaction);
   if (erasureTime === null || erasureTime === appliedErasureTime) return;
 
-  await eraseEntries(transaction, 0, WAS_UPLOADED_BEFORE, [erasureTime, erasureTime]);
+  await eraseEntries(transaction, WAS_UPLOADED_BEFORE, [erasureTime]);
   // A journal that joined the account after the erasure was not part of what the user deleted.
   if (joinedAt !== null && joinedAt < erasureTime) {
-    await eraseEntries(transaction, 0, WAS_ADDED_HERE_BEFORE, [erasureTime - maxClockLagMs]);
+    await eraseEntries(transaction, WAS_ADDED_HERE_BEFORE, [erasureTime - maxClockLagMs]);
   }
   const now = time.getNow();
   await eraseDayHistory(

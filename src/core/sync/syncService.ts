@@ -43,6 +43,7 @@ export function createSyncService(services: CoreServices): SyncService {
   const downloads = createMediaDownloads(services);
   const { getValue, setValue, subscribe } = createObservable<SyncStatus>({
     isSyncing: false,
+    runCount: 0,
     progress: null,
     recordProblem: null,
     mediaProblem: null,
@@ -73,7 +74,7 @@ export function createSyncService(services: CoreServices): SyncService {
       updateStatus({ recordProblem: getSyncProblem(error) });
       return getRetryRequest(error);
     } finally {
-      updateStatus({ isSyncing: false, progress: null });
+      updateStatus({ isSyncing: false, progress: null, runCount: getValue().runCount + 1 });
       mediaRuns = Promise.all([uploadRuns.requestRun(), prefetchRuns.requestRun()]);
     }
   }

@@ -22,6 +22,8 @@ export type SyncProgress =
 
 export interface SyncStatus {
   isSyncing: boolean;
+  /** Runs that have ended since launch, whatever their outcome. */
+  runCount: number;
   progress: SyncProgress | null;
   /** Why the last run did not sync every record. */
   recordProblem: SyncProblem | null;

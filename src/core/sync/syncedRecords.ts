@@ -27,18 +27,18 @@ export async function findSyncedRecord(
 /** `origin` is 'saved' when this device wrote the record. */
 export async function writeSyncedRecord(
   transaction: Transaction,
-  { name, createdAt, modifiedAt, changeTag, systemFields }: RecordMetadata,
+  { name, modifiedAt, changeTag, systemFields }: RecordMetadata,
   origin: 'saved' | 'fetched' | 'unreadable',
 ): Promise<void> {
-  const flags = [Number(origin === 'saved'), Number(origin !== 'unreadable')];
+  const flags = [Number(origin !== 'saved'), Number(origin !== 'unreadable')];
   await transaction.execute(
     `INSERT INTO synced_records
-       (name, created_at, modified_at, change_tag, system_fields, is_created_here, is_readable)
-     VALUES (?, ?, ?, ?, ?, ?, ?)
+       (name, modified_at, change_tag, system_fields, was_fetched, is_readable)
+     VALUES (?, ?, ?, ?, ?, ?)
      ON CONFLICT (name) DO UPDATE SET modified_at = excluded.modified_at,
        change_tag = excluded.change_tag, system_fields = excluded.system_fields,
-       is_readable = excluded.is_readable`,
-    [name, createdAt, modifiedAt, changeTag, systemFields, ...flags],
+       was_fetched = was_fetched OR excluded.was_fetched, is_readable = excluded.is_readable`,
+    [name, modifiedAt, changeTag, systemFields, ...flags],
   );
 }
 

@@ -1,1 +1,3 @@
-export const syncRoutes = {};
+import { SyncScreen } from './screens/SyncScreen';
+
+export const syncRoutes = { Sync: { screen: SyncScreen } };

@@ -2,12 +2,12 @@ export const syncMigration = [
   `CREATE TABLE sync_state (value TEXT NOT NULL) STRICT`,
   `INSERT INTO sync_state (value) VALUES ('{}')`,
 
-  // What this device knows about each iCloud record. created_at and modified_at are server time.
+  // What this device knows about each iCloud record. modified_at is server time, and was_fetched
+  // is false while the record has only ever been written by this device.
   `CREATE TABLE synced_records (
     name TEXT PRIMARY KEY,
-    created_at INTEGER NOT NULL,
     modified_at INTEGER NOT NULL,
-    is_created_here INTEGER NOT NULL,
+    was_fetched INTEGER NOT NULL,
     is_readable INTEGER NOT NULL,
     change_tag TEXT,
     system_fields TEXT
