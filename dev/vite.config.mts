@@ -4,6 +4,8 @@ import { transformAsync } from '@babel/core';
 import react from '@vitejs/plugin-react';
 import { defineConfig, type Plugin } from 'vite';
 
+import { createPdfPlugin } from './chromium/pdfPlugin.ts';
+
 const resolvePath = (path: string) => fileURLToPath(new URL(path, import.meta.url));
 
 /** Libraries ship their browser builds as `.web.*` files. The app has none. */
@@ -36,7 +38,7 @@ const workletsPlugin: Plugin = {
 export default defineConfig({
   root: resolvePath('./preview'),
   cacheDir: resolvePath('../node_modules/.vite'),
-  plugins: [workletsPlugin, react()],
+  plugins: [workletsPlugin, react(), createPdfPlugin(resolvePath('../assets/fonts'))],
   define: { __DEV__: 'true', global: 'globalThis' },
   resolve: { alias: { 'react-native': 'react-native-web' }, extensions: EXTENSIONS },
   optimizeDeps: {
