@@ -73,7 +73,7 @@ export const scenes: Scene[] = [
   { name: 'settings-licenses', prepare: (page) => openSettings(page, 'About', 'Licenses') },
   {
     name: 'settings-license-text',
-    prepare: (page) => openSettings(page, 'About', 'Licenses', 'Figtree'),
+    prepare: (page) => openSettings(page, 'About', 'Licenses', /^Figtree/),
   },
   {
     name: 'settings-delete-all',

@@ -21,7 +21,7 @@ export function LicensesScreen(): ReactElement {
             <SettingsRow
               key={license.name}
               label={license.name}
-              description={license.spdxId}
+              value={license.spdxId}
               onPress={() => navigation.navigate('License', { license })}
             />
           ))}
