@@ -47,35 +47,35 @@ export const scenes: Scene[] = [
   { name: 'squope-camera', prepare: openCamera },
   {
     name: 'squope-recording-split',
-    async prepare(page) {
+    prepare: async (page) => {
       await openCamera(page, { isSplit: true });
       await holdRecordButton(page, 12);
     },
   },
   {
     name: 'squope-exporting',
-    async prepare(page) {
+    prepare: async (page) => {
       await recordWithExport(page, 'slow');
       await page.getByText('40%').waitFor();
     },
   },
   {
     name: 'squope-export-failed',
-    async prepare(page) {
+    prepare: async (page) => {
       await recordWithExport(page, 'fail');
       await page.getByRole('button', { name: 'Retry' }).waitFor();
     },
   },
   {
     name: 'squope-review',
-    async prepare(page) {
+    prepare: async (page) => {
       await openCamera(page);
       await recordSquope(page, 3);
     },
   },
   {
     name: 'squope-discard',
-    async prepare(page) {
+    prepare: async (page) => {
       await openCamera(page, { isSplit: true });
       await recordSquope(page, 1);
       await pressButton(page, 'Close');
@@ -84,21 +84,21 @@ export const scenes: Scene[] = [
   },
   {
     name: 'squope-interrupted',
-    async prepare(page) {
+    prepare: async (page) => {
       await openCamera(page, { isSplit: true });
       await page.evaluate(() => window.inkset.dependencies.camera.status.setValue('interrupted'));
     },
   },
   {
     name: 'squope-unavailable',
-    async prepare(page) {
+    prepare: async (page) => {
       await openCamera(page, { isSplit: true });
       await page.evaluate(() => window.inkset.dependencies.camera.status.setValue('failed'));
     },
   },
   {
     name: 'squope-denied',
-    async prepare(page) {
+    prepare: async (page) => {
       await denyCamera(page);
       await openFromComposer(page, 'Squope');
       await page.getByRole('button', { name: 'Open Settings' }).waitFor();
@@ -106,14 +106,14 @@ export const scenes: Scene[] = [
   },
   {
     name: 'squope-composer',
-    async prepare(page) {
+    prepare: async (page) => {
       await attachSquope(page, { isSplit: true });
       await attachPhoto(page);
     },
   },
   {
     name: 'squope-row',
-    async prepare(page) {
+    prepare: async (page) => {
       await attachSquope(page, { isSplit: true });
       await attachPhoto(page);
       await pressButton(page, 'Done');
@@ -122,7 +122,7 @@ export const scenes: Scene[] = [
   },
   {
     name: 'squope-detail',
-    async prepare(page) {
+    prepare: async (page) => {
       await attachSquope(page);
       await pressButton(page, 'Done');
       await page.getByRole('img', { name: /Squope/ }).click();
@@ -132,14 +132,14 @@ export const scenes: Scene[] = [
   { name: 'photo-source', prepare: (page) => openFromComposer(page, 'Photo') },
   {
     name: 'photo-source-denied',
-    async prepare(page) {
+    prepare: async (page) => {
       await denyCamera(page);
       await openFromComposer(page, 'Photo');
     },
   },
   {
     name: 'photo-viewer',
-    async prepare(page) {
+    prepare: async (page) => {
       await pressButton(page, 'New entry');
       await attachPhoto(page);
       await pressButton(page, 'View photo');
