@@ -84,6 +84,8 @@ module.exports = typescript.config(
   },
   {
     files: ['{src,dev,scripts,benchmarks}/**/*.{ts,tsx}'],
+    // The `Scene` type annotates the methods of a scene.
+    ignores: ['scripts/screenshots/*.scenes.ts'],
     rules: { '@typescript-eslint/explicit-module-boundary-types': 'error' },
   },
   ...Object.entries(FORBIDDEN_DIRECTORIES).map(createImportRules),

@@ -8,16 +8,19 @@ import { createFakeBiometrics, type FakeBiometrics } from './fakeBiometrics';
 import { createFakeCamera, type FakeCamera } from './fakeCamera';
 import { createFakeCloud, type FakeCloud } from './fakeCloud';
 import { createFakeCloudServer, type FakeCloudServer } from './fakeCloudServer';
+import { createFakeDocumentPicker, type FakeDocumentPicker } from './fakeDocumentPicker';
 import type { DevFileStore } from './fakeFileStore';
 import { createFakeGeolocation, type FakeGeolocation } from './fakeGeolocation';
 import { createFakeHaptics, type FakeHaptics } from './fakeHaptics';
 import { createFakeInstagramStories, type FakeInstagramStories } from './fakeInstagramStories';
 import { createFakeMediaProcessor, type FakeMediaProcessor } from './fakeMediaProcessor';
+import { createFakePdfRenderer } from './fakePdfRenderer';
 import { createFakePermissions, type FakePermissions } from './fakePermissions';
 import { createFakePhotoPicker, type FakePhotoPicker } from './fakePhotoPicker';
 import { createFakePrivacyCover, type FakePrivacyCover } from './fakePrivacyCover';
 import { createFakeReminders, type FakeReminders } from './fakeReminders';
 import { createFakeShareSheet, type FakeShareSheet } from './fakeShareSheet';
+import { createFakeZipArchiver } from './fakeZipArchiver';
 import { createStubMediaProcessor } from './stubMedia';
 
 /** The stand-ins that differ between Node and the browser. */
@@ -38,6 +41,7 @@ export interface FakeDependencies extends Dependencies {
   biometrics: FakeBiometrics;
   camera: FakeCamera;
   cloud: FakeCloud;
+  documentPicker: FakeDocumentPicker;
   fileStore: DevFileStore;
   geolocation: FakeGeolocation;
   haptics: FakeHaptics;
@@ -68,16 +72,19 @@ export function createFakeDependencies<Host extends HostDependencies>(
     cloud,
     cloudFiles: cloud.files,
     cloudRecords: cloud.records,
+    documentPicker: createFakeDocumentPicker(fileStore),
     geolocation: createFakeGeolocation(clock),
     haptics: createFakeHaptics(),
     instagramStories: createFakeInstagramStories(fileStore),
     mediaProcessor: createFakeMediaProcessor(clock, createStubMediaProcessor(fileStore)),
     network: cloud.network,
+    pdfRenderer: createFakePdfRenderer(fileStore),
     permissions: createFakePermissions(),
     photoPicker: createFakePhotoPicker(clock, fileStore),
     privacyCover: createFakePrivacyCover(appLifecycle),
     reminders: createFakeReminders(clock),
     shareSheet: createFakeShareSheet(fileStore),
+    zipArchiver: createFakeZipArchiver(fileStore),
     ...host,
   };
 }

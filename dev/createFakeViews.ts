@@ -1,5 +1,6 @@
 import type { NativeViews } from '../src/components/nativeViews/NativeViews';
 import { FakeCameraPreview } from './FakeCameraPreview';
+import { FakeDatePicker } from './FakeDatePicker';
 import { FakeLinearGradient } from './FakeLinearGradient';
 import { FakeTimePicker } from './FakeTimePicker';
 import { FakeVideoPlayer } from './FakeVideoPlayer';
@@ -10,6 +11,7 @@ export function createFakeViews(viewCapture: FakeViewCapture): NativeViews {
   return {
     CameraPreview: FakeCameraPreview,
     CaptureView: viewCapture.CaptureView,
+    DatePicker: FakeDatePicker,
     LinearGradient: FakeLinearGradient,
     TimePicker: FakeTimePicker,
     VideoPlayer: FakeVideoPlayer,

@@ -3,6 +3,7 @@ import type { AudioPlayer } from '../../src/core/platform/AudioPlayer';
 import { createFakeDependencies, type FakeDependencies } from '../createFakeDependencies';
 import { createFakeViews } from '../createFakeViews';
 import { createFakeCamera } from '../fakeCamera';
+import { createFakeDocumentPicker } from '../fakeDocumentPicker';
 import { createFakeInstagramStories } from '../fakeInstagramStories';
 import { createFakeMediaProcessor } from '../fakeMediaProcessor';
 import { createFakePhotoPicker } from '../fakePhotoPicker';
@@ -11,11 +12,13 @@ import { createFakeViewCapture, type FakeViewCapture } from '../fakeViewCapture'
 import type { BrowserHost } from './browserHost';
 import { BrowserTimePicker } from './BrowserTimePicker';
 import { createBrowserAudioPlayer } from './createBrowserAudioPlayer';
+import { createBrowserPdfRenderer } from './createBrowserPdfRenderer';
 import { downloadSharedFile } from './downloadSharedFile';
 import { BrowserCameraPreview } from './media/BrowserCameraPreview';
 import { BrowserVideoPlayer } from './media/BrowserVideoPlayer';
 import { createBrowserMediaProcessor } from './media/createBrowserMediaProcessor';
 import { renderSampleClip, renderSamplePhoto } from './media/sampleCaptures';
+import { promptForZipFile } from './promptForZipFile';
 import { renderViewToPng } from './renderViewToPng';
 
 export type PreviewDependencies = Omit<FakeDependencies, 'audioPlayer'> &
@@ -32,8 +35,10 @@ export function createPreviewDependencies(host: BrowserHost): {
     ...createFakeDependencies(host),
     audioPlayer: createBrowserAudioPlayer(fileStore),
     camera: createFakeCamera(clock, fileStore, renderSampleClip),
+    documentPicker: createFakeDocumentPicker(fileStore, promptForZipFile),
     instagramStories: createFakeInstagramStories(fileStore, downloadSharedFile),
     mediaProcessor: createFakeMediaProcessor(clock, createBrowserMediaProcessor(fileStore)),
+    pdfRenderer: createBrowserPdfRenderer(fileStore),
     photoPicker: createFakePhotoPicker(clock, fileStore, renderSamplePhoto),
     shareSheet: createFakeShareSheet(fileStore, downloadSharedFile),
     viewCapture,

@@ -9,6 +9,7 @@ import { createNativeClock } from './createNativeClock';
 import { createNativeCloudFiles } from './createNativeCloudFiles';
 import { createNativeCloudRecords } from './createNativeCloudRecords';
 import { createNativeDeviceLocale } from './createNativeDeviceLocale';
+import { createNativeDocumentPicker } from './createNativeDocumentPicker';
 import { createNativeFileStore } from './createNativeFileStore';
 import { createNativeGeolocation } from './createNativeGeolocation';
 import { createNativeHaptics } from './createNativeHaptics';
@@ -16,11 +17,13 @@ import { createNativeInstagramStories } from './createNativeInstagramStories';
 import { createNativeKeyValueStore } from './createNativeKeyValueStore';
 import { createNativeMediaProcessor } from './createNativeMediaProcessor';
 import { createNativeNetwork } from './createNativeNetwork';
+import { createNativePdfRenderer } from './createNativePdfRenderer';
 import { createNativePermissions } from './createNativePermissions';
 import { createNativePhotoPicker } from './createNativePhotoPicker';
 import { createNativePrivacyCover } from './createNativePrivacyCover';
 import { createNativeReminders } from './createNativeReminders';
 import { createNativeShareSheet } from './createNativeShareSheet';
+import { createNativeZipArchiver } from './createNativeZipArchiver';
 import { getNativeAppInfo } from './getNativeAppInfo';
 import { openNativeSqlConnection } from './openNativeSqlConnection';
 
@@ -41,6 +44,7 @@ export function createNativeDependencies(metaAppId: string): Dependencies {
     cloudFiles: createNativeCloudFiles(),
     cloudRecords: createNativeCloudRecords(),
     deviceLocale: createNativeDeviceLocale(),
+    documentPicker: createNativeDocumentPicker(),
     fileStore,
     geolocation: createNativeGeolocation(),
     haptics: createNativeHaptics(),
@@ -49,10 +53,12 @@ export function createNativeDependencies(metaAppId: string): Dependencies {
     mediaProcessor: createNativeMediaProcessor(),
     network: createNativeNetwork(),
     openSqlConnection: openNativeSqlConnection,
+    pdfRenderer: createNativePdfRenderer(fileStore, clock),
     permissions: createNativePermissions(),
     photoPicker: createNativePhotoPicker(),
     privacyCover: createNativePrivacyCover(),
     reminders: createNativeReminders(),
     shareSheet: createNativeShareSheet(fileStore),
+    zipArchiver: createNativeZipArchiver(),
   };
 }

@@ -1,6 +1,7 @@
 import type { i18n } from 'i18next';
 
 import { type AppLockService, createAppLockService } from './appLock/appLockService';
+import { type ArchiveService, createArchiveService } from './archive/archiveService';
 import { createPurchaseService, type PurchaseService } from './billing/purchaseService';
 import { type CoreServices, createCoreServices } from './coreServices';
 import { createEntryService, type EntryService } from './journal/entryService';
@@ -12,6 +13,7 @@ import { combineSubscriptions, type Unsubscribe } from './util/emitter';
 
 export interface Services extends CoreServices {
   appLock: AppLockService;
+  archive: ArchiveService;
   entries: EntryService;
   purchases: PurchaseService;
   reminders: ReminderService;
@@ -26,14 +28,17 @@ export async function openServices(
   const database = await openDatabase(dependencies.openSqlConnection);
   try {
     const core = await createCoreServices(dependencies, database, translator);
+    const appLock = createAppLockService(core);
     const purchases = createPurchaseService(core);
+    const sync = createSyncService(core);
     return {
       ...core,
-      appLock: createAppLockService(core),
+      appLock,
+      archive: createArchiveService({ ...core, appLock, sync }),
       entries: createEntryService({ ...core, isPro: purchases.isPro }),
       purchases,
       reminders: createReminderService(core),
-      sync: createSyncService(core),
+      sync,
     };
   } catch (error) {
     await database.close();
@@ -42,8 +47,10 @@ export async function openServices(
 }
 
 export function startServices(services: Services): Unsubscribe {
-  const { time, today, media, appLock, purchases, reminders, sync } = services;
+  const { time, today, media, appLock, archive, purchases, reminders, sync } = services;
   return combineSubscriptions(
-    ...[time, today, media, appLock, purchases, reminders, sync].map((service) => service.start()),
+    ...[time, today, media, appLock, archive, purchases, reminders, sync].map((service) =>
+      service.start(),
+    ),
   );
 }

@@ -2,6 +2,7 @@ import type { ComponentType } from 'react';
 
 import type { CameraPreviewProps } from './CameraPreview';
 import type { CaptureViewProps } from './CaptureView';
+import type { DatePickerProps } from './DatePicker';
 import type { LinearGradientProps } from './LinearGradient';
 import type { TimePickerProps } from './TimePicker';
 import type { VideoPlayerProps } from './VideoPlayer';
@@ -11,6 +12,7 @@ import type { WindowOverlayProps } from './WindowOverlay';
 export interface NativeViews {
   CameraPreview: ComponentType<CameraPreviewProps>;
   CaptureView: ComponentType<CaptureViewProps>;
+  DatePicker: ComponentType<DatePickerProps>;
   LinearGradient: ComponentType<LinearGradientProps>;
   TimePicker: ComponentType<TimePickerProps>;
   VideoPlayer: ComponentType<VideoPlayerProps>;

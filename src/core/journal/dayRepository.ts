@@ -14,7 +14,7 @@ interface DaySummaryRow {
 const EMPTY_SUMMARY: DaySummaryRow = { entry_count: 0, min_utc_offset: null, max_utc_offset: null };
 
 /** An entry qualifies its day while it exists, and still does when deleted after its lock. */
-const QUALIFIES = 'is_streak_eligible AND (NOT deleted OR updated_at >= lock_at)';
+export const QUALIFIES = 'is_streak_eligible AND (NOT deleted OR updated_at >= lock_at)';
 
 /** The stored days from `startDayKey` to `endDayKey`, both inclusive, ascending. */
 export async function listDayRecords(

@@ -69,5 +69,6 @@ export async function eraseAllEntries(services: ErasureServices): Promise<void> 
     await writeJournalValue(transaction, 'erasedAt', time.getNow());
     await markPending(transaction, 'journalValue', 'erasedAt');
   });
+  await services.media.deleteUnreferencedFiles();
   await purgeErasedData(services);
 }

@@ -16,6 +16,8 @@ export interface MediaService {
   storeFileAs(sourcePath: string, localPath: string): Promise<void>;
   /** Deletes the files that entries referred to and no longer do. */
   deleteReleasedFiles(): Promise<void>;
+  /** Also deletes staged files, so no capture or import may be in progress. */
+  deleteUnreferencedFiles(): Promise<void>;
   start(): Unsubscribe;
 }
 
@@ -41,7 +43,7 @@ export function createMediaService(database: Database, fileStore: FileStore): Me
     return localPath;
   }
 
-  function deleteUnreferencedFiles(includesStagedFiles: boolean): Promise<void> {
+  function deleteFiles(includesStagedFiles: boolean): Promise<void> {
     return runTask(async () => {
       const rows = await database.query<{ local_path: string }>(
         'SELECT local_path FROM unreferenced_files WHERE ? OR NOT is_staged',
@@ -62,14 +64,15 @@ export function createMediaService(database: Database, fileStore: FileStore): Me
 
   function cleanUpInBackground(includesStagedFiles: boolean): void {
     // A file that fails to delete keeps its row, so the next cleanup retries it.
-    Promise.allSettled([deleteUnreferencedFiles(includesStagedFiles)]);
+    Promise.allSettled([deleteFiles(includesStagedFiles)]);
   }
 
   return {
     getAbsolutePath,
     storeFile,
     storeFileAs,
-    deleteReleasedFiles: () => deleteUnreferencedFiles(false),
+    deleteReleasedFiles: () => deleteFiles(false),
+    deleteUnreferencedFiles: () => deleteFiles(true),
     start() {
       cleanUpInBackground(true);
       return database.subscribe(['releasedFiles'], () => cleanUpInBackground(false));

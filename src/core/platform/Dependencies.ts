@@ -9,6 +9,7 @@ import type { Clock } from './Clock';
 import type { CloudFiles } from './CloudFiles';
 import type { CloudRecords } from './CloudRecords';
 import type { DeviceLocale } from './DeviceLocale';
+import type { DocumentPicker } from './DocumentPicker';
 import type { FileStore } from './FileStore';
 import type { Geolocation } from './Geolocation';
 import type { Haptics } from './Haptics';
@@ -16,12 +17,14 @@ import type { InstagramStories } from './InstagramStories';
 import type { KeyValueStore } from './KeyValueStore';
 import type { MediaProcessor } from './MediaProcessor';
 import type { Network } from './Network';
+import type { PdfRenderer } from './PdfRenderer';
 import type { Permissions } from './Permissions';
 import type { PhotoPicker } from './PhotoPicker';
 import type { PrivacyCover } from './PrivacyCover';
 import type { Reminders } from './Reminders';
 import type { ShareSheet } from './ShareSheet';
 import type { SqlConnection } from './SqlConnection';
+import type { ZipArchiver } from './ZipArchiver';
 
 /** Everything that needs the phone. An entry point hands it to `App`. */
 export interface Dependencies {
@@ -36,6 +39,7 @@ export interface Dependencies {
   cloudFiles: CloudFiles;
   cloudRecords: CloudRecords;
   deviceLocale: DeviceLocale;
+  documentPicker: DocumentPicker;
   fileStore: FileStore;
   geolocation: Geolocation;
   haptics: Haptics;
@@ -44,9 +48,11 @@ export interface Dependencies {
   mediaProcessor: MediaProcessor;
   network: Network;
   openSqlConnection(): Promise<SqlConnection>;
+  pdfRenderer: PdfRenderer;
   permissions: Permissions;
   photoPicker: PhotoPicker;
   privacyCover: PrivacyCover;
   reminders: Reminders;
   shareSheet: ShareSheet;
+  zipArchiver: ZipArchiver;
 }

@@ -3,17 +3,22 @@ import { Parser } from 'htmlparser2';
 import { TEXT_MARKS, type TextMark, type TextRun } from '../../models/RichText';
 import { normalizeRuns, splitRunsIntoLines } from './textRuns';
 
-const MARK_TAGS: Record<TextMark, string> = { bold: 'b', italic: 'i', underline: 'u', strike: 's' };
+export const MARK_TAGS: Record<TextMark, string> = {
+  bold: 'b',
+  italic: 'i',
+  underline: 'u',
+  strike: 's',
+};
 
 /** Each holds one line. The editor nests paragraphs in its quotes and code blocks. */
 const LINE_TAGS = new Set(['p', 'li', 'h1', 'h2', 'h3', 'h4', 'h5', 'h6']);
 
 /** The editor decodes only these three named entities, which rules out a general HTML escaper. */
-function escapeText(text: string): string {
+export function escapeText(text: string): string {
   return text.replaceAll('&', '&amp;').replaceAll('<', '&lt;').replaceAll('>', '&gt;');
 }
 
-function serializeRun({ text, marks }: TextRun): string {
+export function serializeRun({ text, marks }: TextRun): string {
   return marks.reduce(
     (html, mark) => `<${MARK_TAGS[mark]}>${html}</${MARK_TAGS[mark]}>`,
     escapeText(text),

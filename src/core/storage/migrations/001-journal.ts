@@ -27,7 +27,7 @@ export const journalMigration = [
   `CREATE INDEX entries_by_day ON entries (day_key, created_at, id) WHERE erased_at IS NULL`,
   `CREATE INDEX entries_by_deadline ON entries (COALESCE(unlocked_until, lock_at))
     WHERE state != 'locked'`,
-  `CREATE INDEX entries_by_import_batch ON entries (import_batch_id)
+  `CREATE INDEX entries_by_import_batch ON entries (import_batch_id, deleted, added_at, day_key)
     WHERE import_batch_id IS NOT NULL`,
 
   // One row per attachment of any version of an entry.
