@@ -1,3 +1,5 @@
+import { v4 as createUuid } from 'uuid';
+
 import type { DocumentPicker } from '../src/core/platform/DocumentPicker';
 import type { DevFileStore } from './fakeFileStore';
 
@@ -24,7 +26,7 @@ export function createFakeDocumentPicker(
       const file = nextFile ?? (await promptForFile());
       nextFile = null;
       if (!file) return null;
-      const path = `${fileStore.temporaryDirectory}/picked-document`;
+      const path = `${fileStore.temporaryDirectory}/picked-${createUuid()}`;
       await fileStore.writeBytes(path, file.bytes);
       return { path, name: file.name, release: () => fileStore.deletePath(path) };
     },

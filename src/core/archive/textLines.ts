@@ -15,21 +15,6 @@ export function isBlankLine(line: TextLine): boolean {
   return line.every(({ text }) => text.trim() === '');
 }
 
-export function splitLines(runs: TextRun[]): TextLine[] {
-  let currentLine: TextLine = [];
-  const lines = [currentLine];
-  for (const { text, marks } of runs) {
-    for (const [index, segment] of text.split('\n').entries()) {
-      if (index > 0) {
-        currentLine = [];
-        lines.push(currentLine);
-      }
-      if (segment !== '') currentLine.push({ text: segment, marks });
-    }
-  }
-  return lines;
-}
-
 export function joinLines(lines: TextLine[]): TextRun[] {
   return lines.flatMap((line, index) => (index === 0 ? line : [createPlainRun('\n'), ...line]));
 }

@@ -1,7 +1,8 @@
 import { Lexer, type MarkedToken, type Token, type Tokens } from 'marked';
 
 import type { TextRun } from '../../../models/RichText';
-import { addMark, createPlainRun, splitLines, type TextLine, trimLines } from '../textLines';
+import { splitRunsIntoLines } from '../../richText/textRuns';
+import { addMark, createPlainRun, type TextLine, trimLines } from '../textLines';
 import {
   BULLET_PREFIX,
   type ConvertedText,
@@ -90,10 +91,10 @@ function convertBlockTokens(tokens: Token[]): TextLine[] {
       case 'checkbox':
         return [];
       case 'heading':
-        return splitLines(addMark(convertInlineTokens(token.tokens), 'bold'));
+        return splitRunsIntoLines(addMark(convertInlineTokens(token.tokens), 'bold'));
       case 'paragraph':
       case 'text':
-        return splitLines(convertInlineTokens(token.tokens ?? [token]));
+        return splitRunsIntoLines(convertInlineTokens(token.tokens ?? [token]));
       case 'blockquote':
         return convertBlockTokens(token.tokens).map((line) => [
           createPlainRun(QUOTE_PREFIX),
@@ -106,9 +107,9 @@ function convertBlockTokens(tokens: Token[]): TextLine[] {
       case 'hr':
         return [HORIZONTAL_RULE_LINE];
       case 'code':
-        return splitLines([createTextRun(token.text)]);
+        return splitRunsIntoLines([createTextRun(token.text)]);
       default:
-        return splitLines([createTextRun(token.raw.trimEnd())]);
+        return splitRunsIntoLines([createTextRun(token.raw.trimEnd())]);
     }
   });
 }

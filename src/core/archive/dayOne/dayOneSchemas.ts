@@ -1,5 +1,11 @@
 import { z } from 'zod';
 
+import { timestampCodec } from '../../../models/entrySchemas';
+
+/** Outside this range a date is a placeholder, such as Foundation's `distantPast`. */
+const MIN_TIMESTAMP = Date.UTC(1000, 0);
+const MAX_TIMESTAMP = Date.UTC(4000, 0);
+
 /** Day One omits fields freely, and one malformed field must not cost the entry its text. */
 function createLenientSchema<Schema extends z.ZodType>(schema: Schema) {
   return schema.optional().catch(undefined);
@@ -9,7 +15,7 @@ const optionalString = createLenientSchema(z.string());
 const optionalNumber = createLenientSchema(z.number());
 const optionalBoolean = createLenientSchema(z.boolean());
 const optionalTimestamp = createLenientSchema(
-  z.iso.datetime({ offset: true }).transform((isoString) => Date.parse(isoString)),
+  timestampCodec.refine((timestamp) => timestamp >= MIN_TIMESTAMP && timestamp < MAX_TIMESTAMP),
 );
 
 const mediaItemSchema = z.object({
@@ -39,7 +45,7 @@ export const dayOneEntrySchema = z.object({
   timeZone: optionalString,
   text: optionalString,
   richText: optionalString,
-  tags: z.array(z.coerce.string()).catch([]),
+  tags: z.array(z.string()).catch([]),
   location: createLenientSchema(locationSchema),
   photos: mediaListSchema,
   videos: mediaListSchema,

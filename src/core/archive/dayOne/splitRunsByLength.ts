@@ -1,4 +1,5 @@
 import type { TextRun } from '../../../models/RichText';
+import { getPlainText, sliceRuns } from '../../richText/textRuns';
 
 const HIGH_SURROGATE_PATTERN = /[\uD800-\uDBFF]/;
 
@@ -12,21 +13,9 @@ function findSplitIndex(text: string, startIndex: number, limitIndex: number): n
   return HIGH_SURROGATE_PATTERN.test(text.charAt(limitIndex - 1)) ? limitIndex - 1 : limitIndex;
 }
 
-function sliceRuns(runs: TextRun[], startIndex: number, endIndex: number): TextRun[] {
-  let runStartIndex = 0;
-  return runs.flatMap(({ text, marks }) => {
-    const slicedText = text.slice(
-      Math.max(0, startIndex - runStartIndex),
-      Math.max(0, endIndex - runStartIndex),
-    );
-    runStartIndex += text.length;
-    return slicedText === '' ? [] : { text: slicedText, marks };
-  });
-}
-
 /** Splits `runs` into consecutive parts of at most `maxLength` UTF-16 code units. */
 export function splitRunsByLength(runs: TextRun[], maxLength: number): TextRun[][] {
-  const text = runs.map((run) => run.text).join('');
+  const text = getPlainText(runs);
   const parts: TextRun[][] = [];
   let startIndex = 0;
   while (startIndex < text.length) {

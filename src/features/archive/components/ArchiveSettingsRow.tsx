@@ -1,5 +1,17 @@
-import type React from 'react';
+import { useNavigation } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
 
-export function ArchiveSettingsRow(): React.ReactNode {
-  return null;
+import { SettingsRow } from '../../../components/SettingsRow';
+
+export function ArchiveSettingsRow(): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  return (
+    <SettingsRow
+      icon="tray-arrow-up"
+      label={t('archive.title')}
+      onPress={() => navigation.navigate('Archive')}
+    />
+  );
 }
