@@ -21,7 +21,7 @@ export interface EntitlementService extends Observable<Entitlement> {
 
 export function createEntitlementService(core: CoreServices): EntitlementService {
   const { deviceStore, time } = core;
-  const { billing } = core.dependencies;
+  const { billing, network } = core.dependencies;
   const { getValue, setValue, subscribe } = createObservable(
     deviceStore.getItem('entitlement') ?? INITIAL_ENTITLEMENT,
   );
@@ -36,7 +36,7 @@ export function createEntitlementService(core: CoreServices): EntitlementService
 
   /** StoreKit can answer a product request from its cache, so the network is checked too. */
   async function assertStoreReachable(): Promise<void> {
-    if ((await billing.getProducts()).length === 0) {
+    if (!(await network.isOnline()) || (await billing.getProducts()).length === 0) {
       throw new AppError('STORE_UNREACHABLE', 'The device is offline or no product was returned');
     }
   }
