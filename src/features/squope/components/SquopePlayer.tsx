@@ -1,12 +1,12 @@
 import { type ReactElement, useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Image, type StyleProp, StyleSheet, type ViewStyle } from 'react-native';
+import { Image, Pressable, type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
 
-import { PressableOpacity } from '../../../components/PressableOpacity';
 import { formatDuration } from '../../../core/attachments/formatDuration';
 import { useNativeViews } from '../../../hooks/useNativeViews';
 import { useToast } from '../../../hooks/useToast';
 import { SECOND_MS } from '../../../models/Time';
+import { fixedColors } from '../../../theme';
 import { useSquopeLabel } from '../hooks/useSquopeLabel';
 import { useVideoPlayback } from '../hooks/useVideoPlayback';
 import { PlaybackChip } from './PlaybackChip';
@@ -50,12 +50,7 @@ export function SquopePlayer({
   }
 
   return (
-    <PressableOpacity
-      aria-label={t(isPlaying ? 'camera.squope.pause' : 'camera.squope.play', { label })}
-      accessibilityIgnoresInvertColors
-      onPress={isPlaying ? pause : play}
-      style={style}
-    >
+    <View accessibilityIgnoresInvertColors style={style}>
       {posterUri && <Image source={{ uri: posterUri }} style={styles.layer} aria-hidden />}
       {status !== 'stopped' && (
         <VideoPlayer
@@ -73,10 +68,17 @@ export function SquopePlayer({
         isLarge={isLarge}
         text={status === 'stopped' ? duration : progressText}
       />
-    </PressableOpacity>
+      <Pressable
+        role="button"
+        aria-label={t(isPlaying ? 'camera.squope.pause' : 'camera.squope.play', { label })}
+        onPress={isPlaying ? pause : play}
+        style={({ pressed }) => [styles.layer, pressed && styles.pressed]}
+      />
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
   layer: { position: 'absolute', width: '100%', height: '100%' },
+  pressed: { backgroundColor: fixedColors.black, opacity: 0.25 },
 });
