@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 
+import { AppLockControls } from './AppLockControls';
 import { AttachmentControls } from './AttachmentControls';
 import { BillingControls } from './BillingControls';
 import { CameraControls } from './CameraControls';
@@ -20,6 +21,7 @@ export function PanelSections(props: PanelProps): ReactNode {
       <CameraControls {...props} />
       <CloudControls {...props} />
       <ReminderControls {...props} />
+      <AppLockControls {...props} />
     </>
   );
 }

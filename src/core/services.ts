@@ -7,6 +7,7 @@ import { type CoreServices, createCoreServices } from './coreServices';
 import { createEntryService, type EntryService } from './journal/entryService';
 import type { Dependencies } from './platform/Dependencies';
 import { createReminderService, type ReminderService } from './reminders/reminderService';
+import { startRecordingRecovery } from './squope/recordingRecovery';
 import { openDatabase } from './storage/openDatabase';
 import { createSyncService, type SyncService } from './sync/syncService';
 import { combineSubscriptions, type Unsubscribe } from './util/emitter';
@@ -52,5 +53,6 @@ export function startServices(services: Services): Unsubscribe {
     ...[time, today, media, appLock, archive, purchases, reminders, sync].map((service) =>
       service.start(),
     ),
+    startRecordingRecovery(services),
   );
 }

@@ -88,7 +88,9 @@ export function createEditSession(
   function changeContent(content: EntryContent, startedAt: Timestamp): void {
     checkLock();
     const { entry } = getValue();
-    if (!isEntryEditable(entry, startedAt)) throw createLockedError(entry, startedAt);
+    // A final save returns the entry as locked, which says nothing about an earlier `startedAt`.
+    const wasEditable = isEntryEditable({ ...entry, state: initialEntry.state }, startedAt);
+    if (!wasEditable) throw createLockedError(entry, startedAt);
     assertContentLimits(content);
     lastEditStartedAt = startedAt;
     updateState({ content, hasUnsavedChanges: true });
@@ -102,7 +104,7 @@ export function createEditSession(
       updateState({ entry: savedEntry, hasUnsavedChanges: getValue().content !== content });
     } else if (shouldDeleteEmptyEntry && entry.state === 'open') {
       // Until then the stored text stays, so that a crash after select-all and delete loses none.
-      const deletedEntry = await entries.deleteEntry(entry.id, lastEditStartedAt);
+      const deletedEntry = await entries.deleteEmptiedEntry(entry, lastEditStartedAt);
       updateState({ entry: deletedEntry, hasUnsavedChanges: getValue().content !== content });
     }
   }

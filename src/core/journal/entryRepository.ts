@@ -28,7 +28,7 @@ export async function findEntry(reader: SqlReader, entryId: string): Promise<Ent
   return entry ?? null;
 }
 
-function createNotFoundError(entryId: string): AppError {
+export function createNotFoundError(entryId: string): AppError {
   return new AppError('ENTRY_NOT_FOUND', `entry ${entryId} does not exist or is deleted`);
 }
 

@@ -14,7 +14,7 @@ import { fixDayLockAt } from './dayRepository';
 import { assertContentLimits, isContentEmpty, isSameContent } from './entryContent';
 import { authorizeEdit } from './entryLock';
 import { findEntry, getVisibleEntry, listDayEntries, saveLocalEntry } from './entryRepository';
-import { createDeletedEntry, createEditedEntry } from './entryVersions';
+import { createDeletedEntry, createEditedEntry, isSameVersion } from './entryVersions';
 import { getNextAddedAt } from './erasure';
 import { resolveToday, type Today } from './today';
 
@@ -24,7 +24,9 @@ export interface EntryService {
   createDraft(): Promise<Entry>;
   /** Saves an edit of `baseEntry`, which is a draft or the version that the user was editing. */
   saveContent(baseEntry: Entry, content: EntryContent, startedAt?: Timestamp): Promise<Entry>;
-  deleteEntry(entryId: string, startedAt?: Timestamp): Promise<Entry>;
+  deleteEntry(entryId: string): Promise<Entry>;
+  /** Deletes without a confirmation, so it spares an entry that holds text from another device. */
+  deleteEmptiedEntry(baseEntry: Entry, startedAt: Timestamp): Promise<Entry>;
 }
 
 interface EntryServiceOptions {
@@ -112,15 +114,27 @@ export function createEntryService(options: EntryServiceOptions): EntryService {
     });
   }
 
-  function deleteEntry(entryId: string, startedAt = time.getNow()) {
+  async function saveDeletion(transaction: Transaction, entry: Entry, startedAt: Timestamp) {
+    const updatedAt = authorizeEdit(entry, startedAt, time.getNow());
+    const deletedEntry = createDeletedEntry(entry, { updatedAt, deviceId });
+    await saveLocalEntry(transaction, deletedEntry);
+    return deletedEntry;
+  }
+
+  function deleteEntry(entryId: string) {
+    return database.runTransaction(async (transaction) =>
+      saveDeletion(transaction, await getVisibleEntry(transaction, entryId), time.getNow()),
+    );
+  }
+
+  function deleteEmptiedEntry(baseEntry: Entry, startedAt: Timestamp) {
     return database.runTransaction(async (transaction) => {
-      const entry = await getVisibleEntry(transaction, entryId);
-      const updatedAt = authorizeEdit(entry, startedAt, time.getNow());
-      const deletedEntry = createDeletedEntry(entry, { updatedAt, deviceId });
-      await saveLocalEntry(transaction, deletedEntry);
-      return deletedEntry;
+      const entry = await findEntry(transaction, baseEntry.id);
+      if (!entry || entry.deleted) return baseEntry;
+      const hasUnseenText = !isSameVersion(entry, baseEntry) || entry.otherVersions.length > 0;
+      return hasUnseenText ? baseEntry : saveDeletion(transaction, entry, startedAt);
     });
   }
 
-  return { createDraft, saveContent, deleteEntry };
+  return { createDraft, saveContent, deleteEntry, deleteEmptiedEntry };
 }

@@ -1,7 +1,9 @@
 import type { DayKey, Timestamp } from '../../models/Time';
 import type { MediaService } from '../media/mediaService';
+import type { Dependencies } from '../platform/Dependencies';
 import type { SqlValue } from '../platform/SqlConnection';
 import { purgeSearchIndex } from '../search/searchIndex';
+import { deleteAllPendingRecordings } from '../squope/pendingRecordings';
 import type { Database, SqlReader, Transaction } from '../storage/database';
 import { readJournalValue, writeJournalValue } from '../storage/journalValues';
 import { markPending } from '../storage/pendingChanges';
@@ -61,7 +63,9 @@ export async function purgeErasedData({ database, media }: ErasureServices): Pro
 }
 
 /** "Delete all entries", the one exception to the lock. */
-export async function eraseAllEntries(services: ErasureServices): Promise<void> {
+export async function eraseAllEntries(
+  services: ErasureServices & { dependencies: Pick<Dependencies, 'fileStore'> },
+): Promise<void> {
   const { database, time } = services;
   await database.runTransaction(async (transaction) => {
     await eraseEntries(transaction, 'TRUE', []);
@@ -70,5 +74,6 @@ export async function eraseAllEntries(services: ErasureServices): Promise<void> 
     await markPending(transaction, 'journalValue', 'erasedAt');
   });
   await services.media.deleteUnreferencedFiles();
+  await deleteAllPendingRecordings(services.dependencies.fileStore);
   await purgeErasedData(services);
 }
