@@ -35,12 +35,12 @@ export function LockTimeForm({ settings }: LockTimeFormProps): ReactElement {
   return (
     <View style={styles.form}>
       <View style={styles.field}>
-        <LockTimeField value={minutes} onChange={setMinutes} />
         <AppText variant="quote" align="center" style={styles.summary}>
           {t(`settings.lockTime.${minutes === lockTimeMinutes ? 'current' : 'pending'}`, {
             time: formatLockTime(minutes),
           })}
         </AppText>
+        <LockTimeField value={minutes} onChange={setMinutes} />
       </View>
       <Button
         label={t('settings.lockTime.save')}
@@ -63,5 +63,5 @@ export function LockTimeForm({ settings }: LockTimeFormProps): ReactElement {
 const styles = StyleSheet.create({
   form: { flexGrow: 1, gap: spacing.xs },
   field: { flexGrow: 1, justifyContent: 'center', paddingVertical: spacing.lg },
-  summary: { minHeight: 64, maxWidth: 260, alignSelf: 'center', marginTop: spacing.sm },
+  summary: { minHeight: 64, maxWidth: 260, alignSelf: 'center', marginBottom: spacing.sm },
 });
