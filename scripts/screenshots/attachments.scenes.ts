@@ -58,7 +58,7 @@ async function openEntryWithAttachments(page: Page): Promise<void> {
 export const scenes: Scene[] = [
   {
     name: 'voice-idle',
-    async prepare(page) {
+    prepare: async (page) => {
       await openComposer(page);
       await pressButton(page, 'Voice');
     },
@@ -66,21 +66,21 @@ export const scenes: Scene[] = [
   { name: 'voice-recording', prepare: openRecorder },
   {
     name: 'voice-paused',
-    async prepare(page) {
+    prepare: async (page) => {
       await openRecorder(page);
       await pressButton(page, 'Pause');
     },
   },
   {
     name: 'voice-discard',
-    async prepare(page) {
+    prepare: async (page) => {
       await openRecorder(page);
       await pressButton(page, 'Discard recording');
     },
   },
   {
     name: 'voice-save-failed',
-    async prepare(page) {
+    prepare: async (page) => {
       await openRecorder(page);
       await page.evaluate(() => window.inkset.dependencies.fileStore.setFreeSpaceBytes(0));
       await pressButton(page, 'Stop and save');
@@ -97,7 +97,7 @@ export const scenes: Scene[] = [
   { name: 'attachments-composer', prepare: composeWithAttachments },
   {
     name: 'attachments-card',
-    async prepare(page) {
+    prepare: async (page) => {
       await composeWithAttachments(page);
       await pressButton(page, 'Done');
     },
@@ -105,7 +105,7 @@ export const scenes: Scene[] = [
   { name: 'attachments-detail', prepare: openEntryWithAttachments },
   {
     name: 'attachments-missing',
-    async prepare(page) {
+    prepare: async (page) => {
       await composeWithAttachments(page);
       await page.evaluate(() => {
         const { fileStore } = window.inkset.dependencies;

@@ -107,8 +107,8 @@ describe('at 20:01', () => {
 it('plays a note after the app container has moved', async () => {
   const services = await createTestServices();
   const { fileStore, audioPlayer } = services.device;
-  await fileStore.writeBytes('/capture.wav', createSampleAudio(1000));
-  const localPath = await services.media.storeFile('/capture.wav', 'wav');
+  await fileStore.writeBytes('/tmp/capture.wav', createSampleAudio(1000));
+  const localPath = await services.media.storeFile('/tmp/capture.wav', 'wav');
   const bytes = await fileStore.readBytes(services.media.getAbsolutePath(localPath));
   await fileStore.deletePath(fileStore.mediaDirectory);
   await fileStore.writeBytes(`/moved/media/${localPath}`, bytes);
