@@ -9,6 +9,11 @@ const SOURCE_MAP_PATH = `${BUNDLE_PATH}.map`;
 const BYTECODE_PATH = `${OUTPUT_DIRECTORY}/main.jsbundle`;
 const HERMESC_DIRECTORY = process.platform === 'darwin' ? 'osx-bin' : 'linux64-bin';
 
+/** Metro writes one section per module. */
+interface IndexSourceMap {
+  sections: { map: { sources: string[] } }[];
+}
+
 function runCommand(command: string, commandArguments: string[]): void {
   execFileSync(command, commandArguments, { stdio: 'inherit' });
 }
@@ -37,7 +42,8 @@ function bundleSources(): void {
 }
 
 function assertProductionSources(): void {
-  const { sources } = JSON.parse(readFileSync(SOURCE_MAP_PATH, 'utf8')) as { sources: string[] };
+  const sourceMap: IndexSourceMap = JSON.parse(readFileSync(SOURCE_MAP_PATH, 'utf8'));
+  const sources = sourceMap.sections.flatMap((section) => section.map.sources);
   const forbiddenSources = findForbiddenSources(sources, process.cwd());
   if (forbiddenSources.length > 0) {
     throw new Error(`${BUNDLE_PATH} contains development files: ${forbiddenSources.join(', ')}`);

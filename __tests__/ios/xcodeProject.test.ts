@@ -91,6 +91,8 @@ describe('Info.plist', () => {
   it.each([
     'NSCameraUsageDescription',
     'NSFaceIDUsageDescription',
+    // Never requested, but the geolocation library links the API, which App Store Connect checks.
+    'NSLocationAlwaysAndWhenInUseUsageDescription',
     'NSLocationWhenInUseUsageDescription',
     'NSMicrophoneUsageDescription',
     'NSPhotoLibraryAddUsageDescription',
