@@ -4,7 +4,9 @@ import { useEffect, useRef, useState } from 'react';
 import type { ArchiveProgress, TaskOptions } from '../../../core/archive/archiveTypes';
 import { getErrorCode } from '../../../core/errors';
 
-export type TaskState<Result> =
+type Task<Result> = (options: TaskOptions) => Promise<Result | null>;
+
+type TaskState<Result> =
   | { status: 'idle' }
   /** A system prompt or the file picker is open. */
   | { status: 'starting' }
@@ -15,7 +17,7 @@ export type TaskState<Result> =
 export interface ArchiveTask<Result> {
   state: TaskState<Result>;
   /** A task that is cancelled or resolves null returns to 'idle'. */
-  start(runTask: (options: TaskOptions) => Promise<Result | null>): Promise<void>;
+  start(task: Task<Result>): void;
   cancel(): void;
   reset(): void;
 }
@@ -28,7 +30,7 @@ export function useArchiveTask<Result>(): ArchiveTask<Result> {
   usePreventRemove(state.status === 'running', () => undefined);
   useEffect(() => () => controllerRef.current?.abort(), []);
 
-  async function start(runTask: (options: TaskOptions) => Promise<Result | null>): Promise<void> {
+  async function runTask(task: Task<Result>): Promise<void> {
     if (controllerRef.current) return;
     controllerRef.current = new AbortController();
     const { signal } = controllerRef.current;
@@ -44,7 +46,7 @@ export function useArchiveTask<Result>(): ArchiveTask<Result> {
 
     setState({ status: 'starting' });
     try {
-      const result = await runTask({ signal, onProgress });
+      const result = await task({ signal, onProgress });
       setState(result === null ? { status: 'idle' } : { status: 'finished', result });
     } catch (error) {
       const isCancelled = getErrorCode(error) === 'ARCHIVE_CANCELLED';
@@ -61,5 +63,12 @@ export function useArchiveTask<Result>(): ArchiveTask<Result> {
     );
   }
 
-  return { state, start, cancel, reset: () => setState({ status: 'idle' }) };
+  return {
+    state,
+    start(task) {
+      runTask(task);
+    },
+    cancel,
+    reset: () => setState({ status: 'idle' }),
+  };
 }

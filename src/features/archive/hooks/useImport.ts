@@ -7,7 +7,7 @@ interface ImportFlow {
   inspection: ArchiveTask<PendingImport>;
   addition: ArchiveTask<ImportSummary>;
   chooseFile(): void;
-  addToJournal(): Promise<void>;
+  addToJournal(): void;
 }
 
 export function useImport(): ImportFlow {
@@ -21,9 +21,9 @@ export function useImport(): ImportFlow {
     inspection,
     addition,
     chooseFile: () => inspection.start(archive.openImport),
-    async addToJournal() {
+    addToJournal() {
       if (!pendingImport) return;
-      await addition.start(async (options) => {
+      addition.start(async (options) => {
         const summary = await pendingImport.addToJournal(options);
         // Deletes the extracted files while the summary is still on screen.
         inspection.reset();
