@@ -7,6 +7,7 @@ import { loadSampleJournal } from '../sampleJournal/loadSampleJournal';
 import { openBrowserHost } from './browserHost';
 import { acquireStorageLock, applyRequestedReset } from './browserStorage';
 import { createPreviewDependencies } from './createPreviewDependencies';
+import { labelEditor } from './labelEditor';
 
 const appRoot = createRoot(document.getElementById('root')!);
 const panelElement = window.parent.document.getElementById('panel');
@@ -38,6 +39,7 @@ function publishServices(services: Services): void {
   panelRoot?.render(<DevPanel dependencies={dependencies} services={services} />);
 }
 
+labelEditor();
 window.inkset = { ...window.inkset, dependencies };
 panelRoot?.render(<DevPanel dependencies={dependencies} services={null} />);
 appRoot.render(<App dependencies={dependencies} views={views} onReady={publishServices} />);

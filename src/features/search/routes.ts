@@ -1,1 +1,3 @@
-export const searchRoutes = { Search: { screen: (): null => null } };
+import { SearchScreen } from './screens/SearchScreen';
+
+export const searchRoutes = { Search: { screen: SearchScreen } };

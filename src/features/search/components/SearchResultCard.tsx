@@ -1,0 +1,23 @@
+import { memo, type ReactElement } from 'react';
+
+import { RichText } from '../../../components/RichText';
+import { highlightMatches } from '../../../core/search/highlightMatches';
+import type { Entry } from '../../../models/Entry';
+import { EntryCard } from '../../entries/components/EntryCard';
+
+interface SearchResultCardProps {
+  entry: Entry;
+  query: string;
+}
+
+export const SearchResultCard = memo(function SearchResultCard({
+  entry,
+  query,
+}: SearchResultCardProps): ReactElement {
+  const excerpt = highlightMatches(entry.bodyRich, query);
+  return (
+    <EntryCard entry={entry}>
+      {excerpt && <RichText runs={excerpt} variant="snippet" numberOfLines={3} />}
+    </EntryCard>
+  );
+});
