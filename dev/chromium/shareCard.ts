@@ -8,7 +8,7 @@ import { pressButton } from './openPreviewPage';
 
 export interface CardSample {
   bodyRich: TextRun[];
-  media?: 'photo' | 'squope' | 'splitSquope' | 'voice' | 'missingPhoto';
+  media?: 'photo' | 'portraitPhoto' | 'squope' | 'splitSquope' | 'voice' | 'missingPhoto';
 }
 
 function createBody(text: string): TextRun[] {
@@ -32,6 +32,7 @@ export const CARD_SAMPLES = {
   'three-words': { bodyRich: createBody('I said yes.') },
   'long-word': { bodyRich: createBody('Extraordinarily ordinary Sunday'), media: 'photo' },
   '3000-words': { bodyRich: createBody(THIRTY_WORDS.repeat(100)), media: 'photo' },
+  portrait: { bodyRich: createBody(THIRTY_WORDS.repeat(2)), media: 'portraitPhoto' },
   marks: {
     bodyRich: [
       { text: 'I am ', marks: [] },
@@ -47,7 +48,11 @@ export const CARD_SAMPLES = {
     ],
   },
   emoji: { bodyRich: createBody('First swim of the year 🌊🥶 then pancakes with the whole 👩‍👩‍👧 ❤️') },
-  cjk: { bodyRich: createBody('今日は山に登って、夕日が沈むまで何も考えずに座っていた。明日もきっと大丈夫。') },
+  cjk: {
+    bodyRich: createBody(
+      '今日は山に登って、夕日が沈むまで何も考えずに座っていた。明日もきっと大丈夫。',
+    ),
+  },
   rtl: { bodyRich: createBody('مشيت اليوم إلى قمة التل وجلست حتى غابت الشمس. كان يوماً جميلاً.') },
   'photo-only': { bodyRich: [], media: 'photo' },
   'voice-only': { bodyRich: [], media: 'voice' },
@@ -77,10 +82,18 @@ async function saveSampleEntry({ bodyRich, media }: CardSample): Promise<void> {
       case 'splitSquope': {
         const split = media === 'splitSquope';
         const size = { width: split ? 1440 : 720, height: 720 };
-        return { kind: 'squope', durationSec: 5, split, ...size, thumbnailPath: await storePicture() };
+        return {
+          kind: 'squope',
+          durationSec: 5,
+          split,
+          ...size,
+          thumbnailPath: await storePicture(),
+        };
       }
       case 'photo':
         return { localPath: await storePicture() };
+      case 'portraitPhoto':
+        return { localPath: await storePicture(), width: 1800, height: 2400 };
       default:
         return {};
     }

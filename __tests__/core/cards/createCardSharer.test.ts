@@ -2,14 +2,20 @@ import { createFakeFileStore } from '../../../dev/fakeFileStore';
 import { createFakeInstagramStories } from '../../../dev/fakeInstagramStories';
 import { createFakeShareSheet } from '../../../dev/fakeShareSheet';
 import { createCardSharer, type ShareTarget } from '../../../src/core/cards/createCardSharer';
+import { flushPromises } from '../../support/cleanup';
 
 const CARD_BYTES = Uint8Array.of(1, 2, 3);
 
-function createTestSharer() {
+function createTestSharer(waitUntilUnlocked = async () => {}) {
   const fileStore = createFakeFileStore();
   const shareSheet = createFakeShareSheet(fileStore);
   const instagramStories = createFakeInstagramStories(fileStore);
-  const sharer = createCardSharer({ fileStore, shareSheet, instagramStories });
+  const sharer = createCardSharer({
+    appLock: { waitUntilUnlocked },
+    fileStore,
+    shareSheet,
+    instagramStories,
+  });
 
   async function renderCard() {
     const path = `${fileStore.temporaryDirectory}/capture.png`;
@@ -53,6 +59,15 @@ it('opens the share sheet when Instagram Stories is unavailable', async () => {
 
   expect(instagramStories.sharedFiles).toHaveLength(0);
   expect(shareSheet.sharedFiles).toHaveLength(1);
+});
+
+it('does not open the share sheet above the Face ID gate', async () => {
+  const { shareCard, shareSheet } = createTestSharer(() => new Promise(() => {}));
+
+  shareCard('shareSheet');
+  await flushPromises();
+
+  expect(shareSheet.sharedFiles).toHaveLength(0);
 });
 
 it('resolves when the user cancels', async () => {

@@ -1,3 +1,4 @@
+import type { AppLockService } from '../appLock/appLockService';
 import { AppError } from '../errors';
 import type { FileStore } from '../platform/FileStore';
 import type { InstagramStories } from '../platform/InstagramStories';
@@ -17,12 +18,14 @@ export interface CardSharer {
 }
 
 interface CardSharerDependencies {
+  appLock: Pick<AppLockService, 'waitUntilUnlocked'>;
   fileStore: FileStore;
   instagramStories: InstagramStories;
   shareSheet: ShareSheet;
 }
 
 export function createCardSharer({
+  appLock,
   fileStore,
   instagramStories,
   shareSheet,
@@ -44,6 +47,7 @@ export function createCardSharer({
       });
       try {
         await fileStore.moveFile(capturePath, cardPath);
+        await appLock.waitUntilUnlocked();
         await shareCardFile(target);
       } finally {
         await Promise.all([fileStore.deletePath(capturePath), fileStore.deletePath(cardPath)]);

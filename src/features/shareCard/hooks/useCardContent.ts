@@ -4,9 +4,9 @@ import {
   type CardContent,
   createCardPicture,
   findPictureSource,
-  getCardRuns,
   getFallbackVisual,
 } from '../../../core/cards/cardContent';
+import { getCardRuns } from '../../../core/cards/cardText';
 import { useMediaUri } from '../../../hooks/useMediaUri';
 import type { Entry } from '../../../models/Entry';
 

@@ -27,7 +27,7 @@ interface ShareCardState {
 }
 
 export function useShareCard(entry: Entry): ShareCardState {
-  const { dependencies, settings } = useServices();
+  const { appLock, dependencies, settings } = useServices();
   const { showError } = useToast();
   const { content, options } = useCardContent(entry);
   const selectedStyle = useDeviceSetting('lastCardStyle');
@@ -45,7 +45,7 @@ export function useShareCard(entry: Entry): ShareCardState {
 
   const shareMutation = useMutation({
     mutationFn: (target: ShareTarget) =>
-      createCardSharer(dependencies).shareCard(captureSelectedCard, target),
+      createCardSharer({ ...dependencies, appLock }).shareCard(captureSelectedCard, target),
     onError: showError,
   });
 

@@ -1,13 +1,13 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, Text, View } from 'react-native';
 
-import { type CardContent, getTextAmount } from '../../../../core/cards/cardContent';
+import type { CardContent } from '../../../../core/cards/cardContent';
+import { getTextAmount } from '../../../../core/cards/cardText';
 import { useFormatters } from '../../../../hooks/useFormatters';
 import { useNativeViews } from '../../../../hooks/useNativeViews';
 import { fontFamilies, gradients } from '../../../../theme';
 import { CARD_COLORS } from './cardColors';
 import { CardFrame, CONTENT_HEIGHT, CONTENT_WIDTH } from './CardFrame';
-import type { CardTypeface } from './CardText';
 import { CardVisualView } from './CardVisualView';
 import { FittedText } from './FittedText';
 
@@ -20,15 +20,6 @@ const VISUAL_BOXES = {
   short: { width: 250, height: 250 },
   medium: { width: 200, height: 170 },
   long: { width: 200, height: 150 },
-};
-const FONT_SIZES = { min: 24, max: 150 };
-const TYPEFACE: CardTypeface = {
-  base: { fontFamily: fontFamilies.display, textTransform: 'uppercase', color: COLORS.text },
-  lineHeightRatio: 1.14,
-  markOverrides: {
-    bold: { fontWeight: '400', color: COLORS.emphasis },
-    italic: { fontFamily: fontFamilies.serif, fontWeight: '700', textTransform: 'none' },
-  },
 };
 
 interface BoldCardProps {
@@ -60,8 +51,7 @@ export function BoldCard({ content: { runs, dayKey, visual } }: BoldCardProps): 
         {hasText && (
           <FittedText
             runs={runs}
-            typeface={TYPEFACE}
-            fontSizes={FONT_SIZES}
+            cardStyle="bold"
             box={{ width: CONTENT_WIDTH, height: CONTENT_HEIGHT - headerHeight - GAP }}
           />
         )}

@@ -12,6 +12,9 @@ import { CardLabel } from './CardLabel';
 
 /** Five-sixths of a circle of radius 44, clockwise from the top of a 100-unit square. */
 const EMBLEM_ARC = 'M50 6A44 44 0 1 1 11.9 28';
+/** A pen nib with its slit and breather hole. */
+const NIB_PATH =
+  'M42 25h16v5H42zM42 32h16c0 7 2 11 6 16L51 76V54.9a4 4 0 1 0-2 0V76L36 48c4-5 6-9 6-16z';
 
 export interface ArtworkColors {
   accent: string;
@@ -46,8 +49,9 @@ export function CardArtwork({ visual, box, colors }: CardArtworkProps): ReactEle
         </>
       ) : (
         <Svg width={side} height={side} viewBox="0 0 100 100" fill="none">
-          <Circle cx={50} cy={50} r={44} stroke={colors.accent} strokeWidth={7} opacity={0.18} />
-          <Path d={EMBLEM_ARC} stroke={colors.accent} strokeWidth={7} strokeLinecap="round" />
+          <Circle cx={50} cy={50} r={44} stroke={colors.accent} strokeWidth={5} opacity={0.18} />
+          <Path d={EMBLEM_ARC} stroke={colors.accent} strokeWidth={5} strokeLinecap="round" />
+          <Path d={NIB_PATH} fill={colors.accent} />
         </Svg>
       )}
     </View>

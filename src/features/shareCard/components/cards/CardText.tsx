@@ -1,16 +1,10 @@
 import type { ReactElement, Ref } from 'react';
 import { type StyleProp, Text, type TextInstance, type TextStyle } from 'react-native';
 
-import { getTextDirection } from '../../../../core/cards/cardContent';
-import type { TextMark, TextRun } from '../../../../models/RichText';
+import { getTextDirection } from '../../../../core/cards/cardText';
+import type { TextRun } from '../../../../models/RichText';
 import { getMarkStyle } from '../../../../theme';
-
-export interface CardTypeface {
-  base: TextStyle;
-  lineHeightRatio: number;
-  /** Replace a face that the font lacks. iOS synthesizes neither bold nor italic. */
-  markOverrides?: Partial<Record<TextMark, TextStyle>>;
-}
+import { type CardTypeface, getLineHeight } from './cardTypography';
 
 interface CardTextProps {
   ref?: Ref<TextInstance>;
@@ -18,10 +12,6 @@ interface CardTextProps {
   typeface: CardTypeface;
   fontSize: number;
   style?: StyleProp<TextStyle>;
-}
-
-export function getLineHeight(typeface: CardTypeface, fontSize: number): number {
-  return Math.round(fontSize * typeface.lineHeightRatio);
 }
 
 export function CardText({ ref, runs, typeface, fontSize, style }: CardTextProps): ReactElement {

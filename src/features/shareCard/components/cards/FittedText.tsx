@@ -3,7 +3,6 @@ import { StyleSheet, type TextInstance, View } from 'react-native';
 
 import type { CardBox } from '../../../../core/cards/cardGeometry';
 import {
-  type FontSizeRange,
   getFitCandidate,
   isFitSearchComplete,
   narrowFitSearch,
@@ -12,7 +11,9 @@ import {
 import { breakAtEveryWord } from '../../../../core/cards/truncateText';
 import type { TextRun } from '../../../../models/RichText';
 import { ReportCardStatusContext } from './cardStatus';
-import { CardText, type CardTypeface, getLineHeight } from './CardText';
+import { CardText } from './CardText';
+import { getFontSizeRange, getLineHeight, getTypeface } from './cardTypography';
+import type { CardStyle } from '../../../../models/Settings';
 
 /** Yoga clamps text to its parent's size, so the probe is larger than any candidate. */
 const PROBE_SIZE = 5000;
@@ -22,8 +23,7 @@ const BLANK_LINE: TextRun = { text: '\n', marks: [] };
 
 interface FittedTextProps {
   runs: TextRun[];
-  typeface: CardTypeface;
-  fontSizes: FontSizeRange;
+  cardStyle: CardStyle;
   box: CardBox;
 }
 
@@ -31,7 +31,9 @@ interface FittedTextProps {
  * Shrinks the text to fit `box`, then cuts it. Each candidate is laid out by the platform and
  * measured in a layout effect, so the search ends before the first frame is drawn.
  */
-export function FittedText({ runs, typeface, fontSizes, box }: FittedTextProps): ReactElement {
+export function FittedText({ runs, cardStyle, box }: FittedTextProps): ReactElement {
+  const typeface = getTypeface(cardStyle, runs);
+  const fontSizes = getFontSizeRange(cardStyle, runs);
   const reportStatus = useContext(ReportCardStatusContext);
   const textRef = useRef<TextInstance>(null);
   const wordsRef = useRef<TextInstance>(null);

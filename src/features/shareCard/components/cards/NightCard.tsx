@@ -2,14 +2,14 @@ import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
 
-import { type CardContent, getTextAmount } from '../../../../core/cards/cardContent';
+import type { CardContent } from '../../../../core/cards/cardContent';
+import { getTextAmount } from '../../../../core/cards/cardText';
 import { useFormatters } from '../../../../hooks/useFormatters';
 import { useNativeViews } from '../../../../hooks/useNativeViews';
-import { fontFamilies, gradients } from '../../../../theme';
+import { gradients } from '../../../../theme';
 import { CARD_COLORS } from './cardColors';
 import { CardFrame, CONTENT_HEIGHT, CONTENT_WIDTH } from './CardFrame';
 import { CardLabel, LABEL_HEIGHT } from './CardLabel';
-import type { CardTypeface } from './CardText';
 import { CardVisualView } from './CardVisualView';
 import { FittedText } from './FittedText';
 import { StarField } from './StarField';
@@ -19,18 +19,6 @@ const GAP = 34;
 const MOON_SIZE = 48;
 const MOON_PATH = 'M21 12.8A9 9 0 1 1 11.2 3a7 7 0 0 0 9.8 9.8z';
 const VISUAL_SIZES = { none: CONTENT_WIDTH, short: 300, medium: 220, long: 170 };
-const FONT_SIZES = { min: 22, max: 64 };
-const TYPEFACE: CardTypeface = {
-  base: {
-    fontFamily: fontFamilies.serif,
-    fontStyle: 'italic',
-    textAlign: 'center',
-    color: COLORS.text,
-  },
-  lineHeightRatio: 1.34,
-  // Emphasis within italic text is set upright.
-  markOverrides: { italic: { fontStyle: 'normal' } },
-};
 
 interface NightCardProps {
   content: CardContent;
@@ -45,7 +33,7 @@ export function NightCard({ content: { runs, dayKey, visual } }: NightCardProps)
   return (
     <LinearGradient colors={gradients.night} locations={[0, 0.62, 1]} style={styles.background}>
       <StarField />
-      <CardFrame wordmarkColor={COLORS.label} isCentered contentStyle={styles.content}>
+      <CardFrame wordmarkColor={COLORS.wordmark} isCentered contentStyle={styles.content}>
         {visual ? (
           <CardVisualView
             visual={visual}
@@ -64,8 +52,7 @@ export function NightCard({ content: { runs, dayKey, visual } }: NightCardProps)
         {runs.length > 0 && (
           <FittedText
             runs={runs}
-            typeface={TYPEFACE}
-            fontSizes={FONT_SIZES}
+            cardStyle="night"
             box={{ width: CONTENT_WIDTH, height: textHeight }}
           />
         )}

@@ -1,25 +1,19 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { type CardContent, getTextAmount } from '../../../../core/cards/cardContent';
+import type { CardContent } from '../../../../core/cards/cardContent';
+import { getTextAmount } from '../../../../core/cards/cardText';
 import { useFormatters } from '../../../../hooks/useFormatters';
-import { fontFamilies } from '../../../../theme';
 import { CARD_COLORS } from './cardColors';
 import { CardFrame, CONTENT_HEIGHT, CONTENT_WIDTH } from './CardFrame';
 import { CardLabel } from './CardLabel';
-import type { CardTypeface } from './CardText';
 import { CardVisualView } from './CardVisualView';
 import { FittedText } from './FittedText';
 
 const COLORS = CARD_COLORS.paper;
 const GAP = 28;
 const RULE_HEIGHT = 40;
-const VISUAL_HEIGHTS = { none: 540, short: 330, medium: 240, long: 210 };
-const FONT_SIZES = { min: 22, max: 68 };
-const TYPEFACE: CardTypeface = {
-  base: { fontFamily: fontFamilies.serif, color: COLORS.text },
-  lineHeightRatio: 1.32,
-};
+const VISUAL_HEIGHTS = { none: 540, short: 330, medium: 240, long: 230 };
 
 interface PaperCardProps {
   content: CardContent;
@@ -41,8 +35,7 @@ export function PaperCard({ content: { runs, dayKey, visual } }: PaperCardProps)
         {runs.length > 0 && (
           <FittedText
             runs={runs}
-            typeface={TYPEFACE}
-            fontSizes={FONT_SIZES}
+            cardStyle="paper"
             box={{ width: CONTENT_WIDTH, height: textHeight }}
           />
         )}

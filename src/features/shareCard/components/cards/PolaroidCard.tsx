@@ -1,7 +1,8 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, Text, View } from 'react-native';
 
-import { type CardContent, getTextAmount, isPicture } from '../../../../core/cards/cardContent';
+import { type CardContent, isPicture } from '../../../../core/cards/cardContent';
+import { getTextAmount } from '../../../../core/cards/cardText';
 import { useFormatters } from '../../../../hooks/useFormatters';
 import { useNativeViews } from '../../../../hooks/useNativeViews';
 import { fontFamilies, gradients } from '../../../../theme';
@@ -9,7 +10,6 @@ import { CardArtwork } from './CardArtwork';
 import { CARD_COLORS } from './cardColors';
 import { CardFrame, CONTENT_WIDTH } from './CardFrame';
 import { CardImage } from './CardImage';
-import type { CardTypeface } from './CardText';
 import { FittedText } from './FittedText';
 
 const COLORS = CARD_COLORS.polaroid;
@@ -22,12 +22,6 @@ const WINDOW_WIDTH = CONTENT_WIDTH - 2 * BORDER;
 const WINDOW_HEIGHTS = { none: WINDOW_WIDTH, short: WINDOW_WIDTH, medium: 380, long: 250 };
 const ARTWORK_BOX = { width: WINDOW_WIDTH - 64, height: WINDOW_WIDTH };
 const TEXT_WIDTH = WINDOW_WIDTH - 12;
-const FONT_SIZES = { min: 25, max: 76 };
-const TYPEFACE: CardTypeface = {
-  base: { fontFamily: fontFamilies.handwriting, fontWeight: '500', color: COLORS.text },
-  lineHeightRatio: 1.14,
-  markOverrides: { italic: { fontStyle: 'normal', color: COLORS.emphasis } },
-};
 
 interface PolaroidCardProps {
   content: CardContent;
@@ -58,9 +52,7 @@ export function PolaroidCard({
           )}
           <View style={styles.caption}>
             <View style={styles.text}>
-              {runs.length > 0 && (
-                <FittedText runs={runs} typeface={TYPEFACE} fontSizes={FONT_SIZES} box={textBox} />
-              )}
+              {runs.length > 0 && <FittedText runs={runs} cardStyle="polaroid" box={textBox} />}
             </View>
             {dayKey && (
               <Text allowFontScaling={false} style={styles.date}>
@@ -98,7 +90,8 @@ const styles = StyleSheet.create({
   caption: { width: TEXT_WIDTH, minHeight: 70, flexGrow: 1 },
   text: { flexGrow: 1, justifyContent: 'center' },
   date: {
-    ...TYPEFACE.base,
+    fontFamily: fontFamilies.handwriting,
+    fontWeight: '500',
     fontSize: 27,
     lineHeight: DATE_HEIGHT,
     textAlign: 'right',

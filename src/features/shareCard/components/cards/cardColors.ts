@@ -7,7 +7,13 @@ export const CARD_COLORS = {
     label: '#6C6258',
     rule: '#D9CBB4',
   },
-  night: { text: '#F6F1FF', accent: '#FFE0AE', label: '#DCD4FA', star: '#FFFFFF' },
+  night: {
+    text: '#F6F1FF',
+    accent: '#FFE0AE',
+    label: '#DCD4FA',
+    wordmark: '#E3C6D6',
+    star: '#FFFFFF',
+  },
   bold: {
     text: '#1C0F08',
     emphasis: '#FFFFFF',
