@@ -2,4 +2,10 @@ module.exports = {
   presets: ['module:@react-native/babel-preset'],
   // zod uses `export * as`. The worklets plugin must be last.
   plugins: ['@babel/plugin-transform-export-namespace-from', 'react-native-worklets/plugin'],
+  overrides: [
+    {
+      test: (fileName) => fileName?.includes('@formatjs'),
+      plugins: ['@babel/plugin-transform-class-static-block'],
+    },
+  ],
 };
