@@ -1,3 +1,5 @@
+import { v4 as createUuid } from 'uuid';
+import type { Attachment } from '../../src/models/Attachment';
 import { generateEntry } from '../../dev/generateEntry';
 import {
   createNodeDevice,
@@ -65,4 +67,19 @@ export async function seedEntry(
   const entry = generateEntry(Date.parse(isoTime), { bodyRich: createBody(text), ...fields });
   await database.runTransaction((transaction) => saveLocalEntry(transaction, entry));
   return entry;
+}
+
+export function createPhoto(entryId: string, localPath = `${createUuid()}.jpg`): Attachment {
+  return {
+    id: createUuid(),
+    entryId,
+    kind: 'photo',
+    localPath,
+    thumbnailPath: null,
+    durationSec: null,
+    waveform: [],
+    split: false,
+    width: 800,
+    height: 600,
+  };
 }
