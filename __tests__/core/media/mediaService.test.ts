@@ -12,7 +12,11 @@ async function storeCapture() {
   const content = { ...EMPTY_CONTENT, attachments: [createPhoto(draft.id, localPath)] };
   return {
     ...services,
-    attachCapture: () => services.entries.saveContent(draft, content),
+    async attachCapture() {
+      const entry = await services.entries.saveContent(draft, content);
+      await flushPromises();
+      return entry;
+    },
     listMediaFiles: () => fileStore.listDirectory(fileStore.mediaDirectory),
   };
 }
