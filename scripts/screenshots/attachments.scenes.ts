@@ -7,7 +7,7 @@ import type { Scene } from './Scene';
 
 async function openComposer(page: Page): Promise<void> {
   await pressButton(page, 'New entry');
-  await page.getByRole('textbox').fill('Walked up the ridge instead of answering email.');
+  await page.locator('[contenteditable=true]').fill('Walked up the ridge instead of answering email.');
 }
 
 async function recordVoiceNote(page: Page): Promise<void> {
@@ -43,6 +43,11 @@ async function pressWithoutPermission(page: Page, kind: PermissionKind, name: st
 async function composeWithAttachments(page: Page): Promise<void> {
   await openRecorder(page);
   await pressButton(page, 'Stop and save');
+  for (let photoIndex = 0; photoIndex < 3; photoIndex++) {
+    await pressButton(page, 'Photo');
+    await pressButton(page, 'Choose from library');
+    await page.getByRole('button', { name: 'View photo' }).nth(photoIndex).waitFor();
+  }
   await pressButton(page, 'Location');
   await page.getByRole('textbox', { name: 'Place name' }).fill('Ridge path');
   await pressButton(page, 'Save place');
