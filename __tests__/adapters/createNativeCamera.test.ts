@@ -78,7 +78,9 @@ describe('openSession', () => {
   it('mirrors the preview and the file of the front camera only', async () => {
     await camera.openSession(['front', 'back']);
 
-    const modes = library.getConnections().map(({ outputs }) => outputs.map(({ mirrorMode }) => mirrorMode));
+    const modes = library
+      .getConnections()
+      .map(({ outputs }) => outputs.map(({ mirrorMode }) => mirrorMode));
     expect(modes).toEqual([
       ['on', 'on'],
       ['off', 'off'],
@@ -94,7 +96,9 @@ describe('openSession', () => {
   it('gives each feed the preview output of its own camera', async () => {
     const { feeds } = await camera.openSession(['front', 'back']);
 
-    expect(cameraPreviewOutputs.get(feeds[1]!)).toBe(library.getConnections()[1]!.outputs[0]!.output);
+    expect(cameraPreviewOutputs.get(feeds[1]!)).toBe(
+      library.getConnections()[1]!.outputs[0]!.output,
+    );
   });
 
   it('follows the interruption and error events', async () => {

@@ -1,9 +1,9 @@
+import type { NodeDevice } from '../../dev/node/createNodeDevice';
 import { readStubMedia } from '../../dev/stubMedia';
 import { createEditSession } from '../../src/core/journal/editSession';
 import { listDayEntries } from '../../src/core/journal/entryRepository';
 import type { Services } from '../../src/core/services';
 import type { Entry } from '../../src/models/Entry';
-import type { NodeDevice } from '../../dev/node/createNodeDevice';
 import { registerCleanup } from './cleanup';
 
 /** What the Composer does for `entry`, or for a new draft. */

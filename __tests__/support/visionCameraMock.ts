@@ -91,7 +91,9 @@ export function createVisionCameraMock() {
   return {
     factory: {
       supportsMultiCamSessions: true,
-      createDeviceFactory: async () => ({ supportedMultiCamDeviceCombinations: deviceCombinations }),
+      createDeviceFactory: async () => ({
+        supportedMultiCamDeviceCombinations: deviceCombinations,
+      }),
       createCameraSession: jest.fn(async () => session),
       createOrientationManager: () => orientationManager,
       createPreviewOutput: () => ({}),

@@ -11,7 +11,11 @@ import {
   startEditSession,
 } from '../../support/camera';
 import { flushPromises } from '../../support/cleanup';
-import { createTestServices, startTestServices, type TestOptions } from '../../support/testServices';
+import {
+  createTestServices,
+  startTestServices,
+  type TestOptions,
+} from '../../support/testServices';
 
 async function startComposer(options?: TestOptions) {
   const services = await startTestServices(options);

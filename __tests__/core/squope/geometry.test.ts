@@ -72,7 +72,10 @@ describe('createSquopeComposition', () => {
     const clip = fc
       .tuple(side, side, fc.constantFrom(...ORIENTATIONS), fc.integer(), fc.integer())
       .map(([width, height, orientation, tx, ty]) =>
-        createClip({ naturalSize: { width, height }, preferredTransform: { ...orientation, tx, ty } }),
+        createClip({
+          naturalSize: { width, height },
+          preferredTransform: { ...orientation, tx, ty },
+        }),
       );
 
     fc.assert(

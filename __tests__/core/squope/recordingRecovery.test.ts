@@ -8,8 +8,11 @@ import { createBody, startTestServices } from '../../support/testServices';
 
 /** The system terminates the app, purges its temporary files, and the user opens it a day later. */
 async function relaunch({ device, stop }: { device: NodeDevice; stop(): void }) {
+  await flushPromises();
   stop();
-  for (const { name } of await device.fileStore.listDirectory(device.fileStore.temporaryDirectory)) {
+  for (const { name } of await device.fileStore.listDirectory(
+    device.fileStore.temporaryDirectory,
+  )) {
     await device.fileStore.deletePath(`${device.fileStore.temporaryDirectory}/${name}`);
   }
   device.clock.advanceTime({ days: 1 });

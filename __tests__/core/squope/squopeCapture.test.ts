@@ -76,15 +76,18 @@ describe('recording', () => {
     ]);
   });
 
-  it.each(['attach', 'retake', 'cancel'] as const)('leaves no working file after %s', async (step) => {
-    const { capture, device, recordFor } = await startCapture();
-    await recordFor(5);
+  it.each(['attach', 'retake', 'cancel'] as const)(
+    'leaves no working file after %s',
+    async (step) => {
+      const { capture, device, recordFor } = await startCapture();
+      await recordFor(5);
 
-    await capture[step]();
-    await flushPromises();
+      await capture[step]();
+      await flushPromises();
 
-    expect(await listWorkingFiles(device)).toEqual([]);
-  });
+      expect(await listWorkingFiles(device)).toEqual([]);
+    },
+  );
 
   it('attaches only the second take after Retake', async () => {
     const test = await startCapture();
@@ -113,7 +116,10 @@ describe('viewfinder', () => {
 
     await Promise.all([viewfinder.flip(), viewfinder.toggleSplit(), viewfinder.toggleSplit()]);
 
-    expect(viewfinder.getValue()).toMatchObject({ status: 'running', feeds: [{ position: 'back' }] });
+    expect(viewfinder.getValue()).toMatchObject({
+      status: 'running',
+      feeds: [{ position: 'back' }],
+    });
   });
 
   it('releases the camera during the review', async () => {

@@ -1,0 +1,97 @@
+import type { Locator, Page } from 'playwright-core';
+
+import { recordSquope } from '../../dev/chromium/recordSquope';
+import { openPreview, pressButton, waitForJournal } from './support/preview';
+
+async function reloadAndOpenEntry(page: Page, thumbnailName: RegExp) {
+  await page.reload();
+  await waitForJournal(page);
+  await page.getByRole('img', { name: thumbnailName }).click();
+}
+
+/** The hue at the bottom of each half: the front camera films green hills, the rear violet ones. */
+function sampleHalves(video: Locator) {
+  return video.evaluate((element: HTMLVideoElement) => {
+    const context = new OffscreenCanvas(20, 10).getContext('2d')!;
+    context.drawImage(element, 0, 0, 20, 10);
+    return [5, 15].map((x) => {
+      const [red, green, blue] = context.getImageData(x, 9, 1, 1).data;
+      return Math.max(red!, green!, blue!) === green ? 'green' : 'violet';
+    });
+  });
+}
+
+async function pinchOpen(page: Page) {
+  const client = await page.context().newCDPSession(page);
+  const dispatch = (type: 'touchStart' | 'touchMove', offset: number) =>
+    client.send('Input.dispatchTouchEvent', {
+      type,
+      touchPoints: [-offset, offset].map((dx, id) => ({ id, x: 195 + dx, y: 420 })),
+    });
+  await dispatch('touchStart', 30);
+  for (const offset of [45, 60, 80, 100, 120]) await dispatch('touchMove', offset);
+  await client.send('Input.dispatchTouchEvent', { type: 'touchEnd', touchPoints: [] });
+}
+
+it('plays a split Squope with both cameras after a reload', async () => {
+  const page = await openPreview();
+  await pressButton(page, 'New entry');
+  await pressButton(page, 'Squope');
+  await page.getByRole('switch', { name: 'Split' }).click();
+  await page.getByRole('img', { name: 'Rear camera' }).waitFor();
+  await recordSquope(page, 2);
+  await pressButton(page, 'Use');
+  await pressButton(page, 'Done');
+
+  await reloadAndOpenEntry(page, /Split Squope/);
+  await page.getByRole('button', { name: /Play Split Squope/ }).click();
+  await page.waitForFunction(() => {
+    const element = document.querySelector('video');
+    if (element?.currentTime) element.pause();
+    return element?.currentTime;
+  });
+
+  const video = page.locator('video');
+  const properties = await video.evaluate((element: HTMLVideoElement) => ({
+    size: [element.videoWidth, element.videoHeight],
+    durationSec: element.duration,
+  }));
+  expect(properties.size).toEqual([1440, 720]);
+  expect(properties.durationSec).toBeGreaterThanOrEqual(1.9);
+  expect(await sampleHalves(video)).toEqual(['green', 'violet']);
+});
+
+describe('a photo', () => {
+  async function openViewerAfterReload() {
+    const page = await openPreview({ contextOptions: { hasTouch: true } });
+    await pressButton(page, 'New entry');
+    await pressButton(page, 'Photo');
+    await pressButton(page, 'Choose from library');
+    await page.getByRole('button', { name: 'View photo' }).waitFor();
+    await pressButton(page, 'Done');
+    await reloadAndOpenEntry(page, /^Photo$/);
+    await pressButton(page, 'View photo');
+    await page.getByRole('button', { name: 'Zoom in' }).waitFor();
+    return { page, photo: page.getByRole('img', { name: 'Photo' }) };
+  }
+
+  it('displays at 2048 px after a reload', async () => {
+    const { photo } = await openViewerAfterReload();
+
+    const size = await photo.locator('img').evaluate(async (element: HTMLImageElement) => {
+      await element.decode();
+      return [element.naturalWidth, element.naturalHeight];
+    });
+
+    expect(size).toEqual([2048, 1536]);
+  });
+
+  it('zooms with a pinch', async () => {
+    const { page, photo } = await openViewerAfterReload();
+
+    await pinchOpen(page);
+
+    await page.getByRole('button', { name: 'Zoom out' }).waitFor();
+    expect((await photo.boundingBox())!.width).toBeGreaterThan(1.5 * 390);
+  });
+});
