@@ -278,7 +278,7 @@ describe('the location sheet', () => {
     await pressButton('Save place');
     const getCurrentPosition = jest.spyOn(app.device.geolocation, 'getCurrentPosition');
 
-    await pressButton(/^Edit place/);
+    await pressButton(/51.5074° N/);
     await typePlaceName('Summit');
     await pressButton('Save place');
 
@@ -296,7 +296,7 @@ describe('the location sheet', () => {
 
     await swipeSheetDown('dismissed');
 
-    expect(queryButton('Edit place: Ridge path')).toBeOnTheScreen();
+    expect(queryButton(/Ridge path/)).toBeOnTheScreen();
   });
 
   it('attaches nothing when it is swiped down untouched', async () => {

@@ -4,7 +4,6 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { PressableOpacity } from '../../../components/PressableOpacity';
-import { formatCoordinates } from '../../../core/location/formatCoordinates';
 import type { Location } from '../../../models/Location';
 import { layout } from '../../../theme';
 import { PlaceLabel } from './PlaceLabel';
@@ -16,10 +15,9 @@ interface EditablePlaceProps {
 export function EditablePlace({ location }: EditablePlaceProps): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const place = location.placeName || formatCoordinates(location, t);
   return (
     <PressableOpacity
-      aria-label={t('attachments.location.edit', { place })}
+      accessibilityHint={t('attachments.location.editHint')}
       onPress={() => navigation.navigate('Location')}
       style={styles.button}
     >
