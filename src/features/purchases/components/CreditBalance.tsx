@@ -42,5 +42,5 @@ export function CreditBalance({ balance }: CreditBalanceProps): ReactElement {
 const styles = StyleSheet.create({
   container: { alignItems: 'center', gap: spacing.md, paddingVertical: spacing.sm },
   digits: { fontSize: 52, lineHeight: 56 },
-  explanation: { maxWidth: 340 },
+  explanation: { maxWidth: 305 },
 });

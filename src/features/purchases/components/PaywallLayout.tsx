@@ -66,5 +66,5 @@ const styles = StyleSheet.create({
   backdrop: { flex: 1 },
   content: { justifyContent: 'center', gap: spacing.xxl },
   hero: { alignItems: 'center', gap: spacing.md },
-  message: { maxWidth: 340 },
+  message: { maxWidth: 320 },
 });

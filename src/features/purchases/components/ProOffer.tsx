@@ -25,21 +25,25 @@ export function ProOffer(): ReactElement {
   const footer = (
     <>
       {checkout.notice && <CheckoutBanner notice={checkout.notice} />}
-      <Button
-        label={t('purchases.paywall.buy')}
-        isBusy={checkout.isBuying}
-        disabled={!plan || checkout.isRestoring}
-        onPress={() => plan && checkout.buyProduct(plan.id)}
-      />
-      <AppText
-        variant="caption"
-        color="onSurfaceVariant"
-        align="center"
-        maxFontSizeMultiplier={1.4}
-        style={styles.terms}
-      >
-        {plan && formatRenewalTerms(plan, t)}
-      </AppText>
+      {!plansQuery.isLoadingError && (
+        <>
+          <Button
+            label={t('purchases.paywall.buy')}
+            isBusy={checkout.isBuying}
+            disabled={!plan || checkout.isRestoring}
+            onPress={() => plan && checkout.buyProduct(plan.id)}
+          />
+          <AppText
+            variant="caption"
+            color="onSurfaceVariant"
+            align="center"
+            maxFontSizeMultiplier={1.4}
+            style={styles.terms}
+          >
+            {plan && formatRenewalTerms(plan, t)}
+          </AppText>
+        </>
+      )}
       <PaywallLinks checkout={checkout} />
     </>
   );
