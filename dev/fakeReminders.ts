@@ -1,4 +1,5 @@
 import type { Clock } from '../src/core/platform/Clock';
+import type { KeyValueStore } from '../src/core/platform/KeyValueStore';
 import type {
   ReminderContent,
   ReminderPermission,
@@ -7,6 +8,8 @@ import type {
 import { createLatchedSignal } from '../src/core/util/latchedSignal';
 import { createObservable, type MutableObservable } from '../src/core/util/observable';
 import type { Timestamp } from '../src/models/Time';
+
+const PERMISSION_KEY = 'fakeReminders.permission';
 
 export interface FakeReminder extends ReminderContent {
   id: string;
@@ -23,8 +26,12 @@ export interface FakeReminders extends Reminders {
   pressReminder(): void;
 }
 
-export function createFakeReminders(clock: Clock): FakeReminders {
-  const permissionStatus = createObservable<ReminderPermission>('undetermined');
+/** With a `keyValueStore`, the permission survives a reload of the preview. */
+export function createFakeReminders(clock: Clock, keyValueStore?: KeyValueStore): FakeReminders {
+  const permissionStatus = createObservable(
+    (keyValueStore?.getString(PERMISSION_KEY) ?? 'undetermined') as ReminderPermission,
+  );
+  permissionStatus.subscribe((status) => keyValueStore?.setString(PERMISSION_KEY, status));
   const promptResponse = createObservable<'granted' | 'denied'>('granted');
   const scheduled = createObservable<FakeReminder[]>([]);
   const isFailing = createObservable(false);
