@@ -82,7 +82,7 @@ export function createFakeDependencies<Host extends HostDependencies>(
     permissions: createFakePermissions(),
     photoPicker: createFakePhotoPicker(clock, fileStore),
     privacyCover: createFakePrivacyCover(appLifecycle),
-    reminders: createFakeReminders(clock),
+    reminders: createFakeReminders(clock, keyValueStore),
     shareSheet: createFakeShareSheet(fileStore),
     zipArchiver: createFakeZipArchiver(fileStore),
     ...host,
