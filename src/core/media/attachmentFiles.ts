@@ -16,17 +16,25 @@ async function referenceFiles(transaction: Transaction, attachment: Attachment):
      VALUES (?, ?, ?, ?, ?)`,
     [id, entryId, kind, localPath, thumbnailPath],
   );
-  await transaction.execute('DELETE FROM unreferenced_files WHERE local_path IN (?, ?)', [
-    localPath,
-    thumbnailPath,
-  ]);
+  for (const path of listFilePaths(attachment)) {
+    await transaction.execute('DELETE FROM unreferenced_files WHERE local_path = ?', [path]);
+    await transaction.execute('DELETE FROM cloud_file_deletions WHERE file_name = ?', [path]);
+  }
   transaction.notifyChange('media');
 }
 
-async function releaseFiles(transaction: Transaction, files: AttachmentFiles): Promise<void> {
+async function releaseFiles(
+  transaction: Transaction,
+  entryId: string,
+  files: AttachmentFiles,
+): Promise<void> {
   await transaction.execute('DELETE FROM attachment_files WHERE id = ?', [files.id]);
   for (const path of listFilePaths(files)) {
     await transaction.execute('REPLACE INTO unreferenced_files VALUES (?, FALSE)', [path]);
+    await transaction.execute(
+      'INSERT OR IGNORE INTO cloud_file_deletions (file_name, entry_id) VALUES (?, ?)',
+      [path, entryId],
+    );
   }
   transaction.notifyChange('releasedFiles');
 }
@@ -40,7 +48,9 @@ export async function updateAttachmentFiles(transaction: Transaction, entry: Ent
     [entry.id],
   );
   for (const files of storedFiles) {
-    if (!attachments.some(({ id }) => id === files.id)) await releaseFiles(transaction, files);
+    if (!attachments.some(({ id }) => id === files.id)) {
+      await releaseFiles(transaction, entry.id, files);
+    }
   }
   for (const attachment of attachments) {
     if (!storedFiles.some(({ id }) => id === attachment.id)) {
