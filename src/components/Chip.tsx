@@ -1,9 +1,8 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { type IconName, layout, radii, spacing, useAppTheme } from '../theme';
+import { layout, radii, useAppTheme } from '../theme';
 import { AppText } from './AppText';
-import { Icon } from './Icon';
 import { PressableOpacity } from './PressableOpacity';
 
 interface ChipProps {
@@ -12,10 +11,10 @@ interface ChipProps {
   onPress: () => void;
   /** 'radio' is one of several choices; 'switch' toggles by itself and has an outline. */
   role: 'radio' | 'switch';
-  icon?: IconName;
+  disabled?: boolean;
 }
 
-export function Chip({ label, isSelected, onPress, role, icon }: ChipProps): ReactElement {
+export function Chip({ label, isSelected, onPress, role, disabled }: ChipProps): ReactElement {
   const { colors } = useAppTheme();
   const contentColor = isSelected ? 'inverseOnSurface' : 'onSurfaceVariant';
   return (
@@ -23,6 +22,7 @@ export function Chip({ label, isSelected, onPress, role, icon }: ChipProps): Rea
       role={role}
       aria-label={label}
       aria-checked={isSelected}
+      disabled={disabled}
       onPress={() => onPress()}
       style={styles.target}
     >
@@ -36,7 +36,6 @@ export function Chip({ label, isSelected, onPress, role, icon }: ChipProps): Rea
           },
         ]}
       >
-        {icon && <Icon name={icon} size={16} color={contentColor} />}
         <AppText variant="label" color={contentColor} maxFontSizeMultiplier={1.4}>
           {label}
         </AppText>
@@ -48,10 +47,7 @@ export function Chip({ label, isSelected, onPress, role, icon }: ChipProps): Rea
 const styles = StyleSheet.create({
   target: { minHeight: layout.touchTarget, justifyContent: 'center' },
   chip: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: spacing.xs,
-    paddingHorizontal: spacing.md,
+    paddingHorizontal: 14,
     paddingVertical: 6,
     borderRadius: radii.pill,
     borderWidth: 1,

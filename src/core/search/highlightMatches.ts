@@ -40,10 +40,11 @@ export function highlightMatches(runs: TextRun[], query: string): HighlightedRun
 
   // Both ends fall on token boundaries, so that no word or surrogate pair is cut.
   const contextStart = firstMatch.start - LEADING_CONTEXT_LENGTH;
-  const start = tokens.find((token) => token.start >= contextStart)?.start ?? 0;
+  const contextWord = tokens.find((token) => token.isWord && token.start >= contextStart);
+  const start = contextStart <= 0 ? 0 : Math.min(contextWord?.start ?? Infinity, firstMatch.start);
   const end = tokens.find((token) => token.end >= start + SNIPPET_LENGTH)?.end ?? text.length;
 
-  const excerpt: HighlightedRun[] = start === tokens[0]?.start ? [] : [{ text: '…', marks: [] }];
+  const excerpt: HighlightedRun[] = start === 0 ? [] : [{ text: '…', marks: [] }];
   let position = start;
   for (const match of matches.filter((range) => range.end <= end)) {
     excerpt.push(

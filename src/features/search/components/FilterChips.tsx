@@ -4,14 +4,7 @@ import { ScrollView, StyleSheet } from 'react-native';
 
 import { Chip } from '../../../components/Chip';
 import { SEARCH_FILTERS, type SearchFilter } from '../../../core/search/searchIndex';
-import { type IconName, layout, spacing } from '../../../theme';
-
-const FILTER_ICONS: Record<SearchFilter, IconName> = {
-  voice: 'microphone-outline',
-  squope: 'video-box',
-  photo: 'image-outline',
-  location: 'map-marker-outline',
-};
+import { layout, spacing } from '../../../theme';
 
 interface FilterChipsProps {
   filters: SearchFilter[];
@@ -31,7 +24,6 @@ export function FilterChips({ filters, onToggle }: FilterChipsProps): ReactEleme
         <Chip
           key={filter}
           role="switch"
-          icon={FILTER_ICONS[filter]}
           label={t(`browse.search.filters.${filter}`)}
           isSelected={filters.includes(filter)}
           onPress={() => onToggle(filter)}
@@ -42,5 +34,5 @@ export function FilterChips({ filters, onToggle }: FilterChipsProps): ReactEleme
 }
 
 const styles = StyleSheet.create({
-  chips: { gap: spacing.xs, paddingHorizontal: layout.screenMargin },
+  chips: { gap: spacing.sm, paddingHorizontal: layout.screenMargin },
 });
