@@ -2,6 +2,7 @@ import type { Page } from 'playwright-core';
 
 import { CARD_SAMPLES, downloadCard, openShareCard } from '../../dev/chromium/shareCard';
 import { CARD_SIZE, STORIES_INSET } from '../../src/core/cards/cardGeometry';
+import { CARD_COLORS } from '../../src/features/shareCard/components/cards/cardColors';
 import { readPngSize } from '../support/readPngSize';
 import { openPreview } from './support/preview';
 
@@ -28,6 +29,17 @@ function measureCardContents(page: Page) {
   }, CARD_SIZE);
 }
 
+function readCornerColor(page: Page, png: Buffer) {
+  return page.evaluate(async (base64) => {
+    const response = await fetch(`data:image/png;base64,${base64}`);
+    const context = new OffscreenCanvas(1, 1).getContext('2d')!;
+    context.drawImage(await createImageBitmap(await response.blob()), 0, 0);
+    const channels = context.getImageData(0, 0, 1, 1).data.slice(0, 3);
+    const digits = Array.from(channels, (channel) => channel.toString(16).padStart(2, '0'));
+    return `#${digits.join('').toUpperCase()}`;
+  }, png.toString('base64'));
+}
+
 it('downloads a 1080×1920 PNG on a 3x screen', async () => {
   const page = await openPreview({ contextOptions: { deviceScaleFactor: 3 } });
   await openShareCard(page, CARD_SAMPLES.typical);
@@ -35,6 +47,15 @@ it('downloads a 1080×1920 PNG on a 3x screen', async () => {
   const png = await downloadCard(page, 'Night');
 
   expect(readPngSize(png)).toEqual({ width: 1080, height: 1920 });
+});
+
+it('exports the selected style, whatever the appearance', async () => {
+  const page = await openPreview({ contextOptions: { colorScheme: 'dark' } });
+  await openShareCard(page, CARD_SAMPLES['three-words']);
+
+  const png = await downloadCard(page, 'Polaroid');
+
+  expect(await readCornerColor(page, png)).toBe(CARD_COLORS.polaroid.background);
 });
 
 it('keeps 3,000 words clear of the areas that Stories covers', async () => {

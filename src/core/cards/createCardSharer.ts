@@ -24,13 +24,22 @@ interface CardSharerDependencies {
   shareSheet: ShareSheet;
 }
 
+function getCardPath(fileStore: FileStore): string {
+  return `${fileStore.temporaryDirectory}/${CARD_FILE_NAME}`;
+}
+
+/** Also runs at launch, because the app can be terminated while the share sheet is open. */
+export function deleteCardFile(fileStore: FileStore): Promise<void> {
+  return fileStore.deletePath(getCardPath(fileStore));
+}
+
 export function createCardSharer({
   appLock,
   fileStore,
   instagramStories,
   shareSheet,
 }: CardSharerDependencies): CardSharer {
-  const cardPath = `${fileStore.temporaryDirectory}/${CARD_FILE_NAME}`;
+  const cardPath = getCardPath(fileStore);
 
   async function shareCardFile(target: ShareTarget): Promise<void> {
     if (target === 'instagramStories' && (await instagramStories.isAvailable())) {
@@ -50,7 +59,7 @@ export function createCardSharer({
         await appLock.waitUntilUnlocked();
         await shareCardFile(target);
       } finally {
-        await Promise.all([fileStore.deletePath(capturePath), fileStore.deletePath(cardPath)]);
+        await Promise.all([fileStore.deletePath(capturePath), deleteCardFile(fileStore)]);
       }
     },
   };
