@@ -3,6 +3,7 @@ import type { i18n } from 'i18next';
 import { type AppLockService, createAppLockService } from './appLock/appLockService';
 import { type ArchiveService, createArchiveService } from './archive/archiveService';
 import { createPurchaseService, type PurchaseService } from './billing/purchaseService';
+import { deleteCardFile } from './cards/createCardSharer';
 import { type CoreServices, createCoreServices } from './coreServices';
 import { createEntryService, type EntryService } from './journal/entryService';
 import type { Dependencies } from './platform/Dependencies';
@@ -48,6 +49,8 @@ export async function openServices(
 }
 
 export function startServices(services: Services): Unsubscribe {
+  // A card is left behind when the app is terminated mid-share. The next launch retries a failure.
+  Promise.allSettled([deleteCardFile(services.dependencies.fileStore)]);
   const { time, today, media, appLock, archive, purchases, reminders, sync } = services;
   return combineSubscriptions(
     ...[time, today, media, appLock, archive, purchases, reminders, sync].map((service) =>
