@@ -99,6 +99,15 @@ export function assertExpectedWinners(history: UserHistory, entries: Entry[]): v
   }
 }
 
+export function assertNoUnlockLost(history: UserHistory, entries: Entry[]): void {
+  for (const { entryId, unlockTimes } of history.unlocks) {
+    const entry = entries.find(({ id }) => id === entryId);
+    if (!entry || entry.erasedAt !== null || history.readdedEntryIds.has(entryId)) continue;
+    const isKept = unlockTimes.every((time) => entry.unlockTimes.includes(time));
+    assert(isKept, `an unlock of ${entryId} is lost`);
+  }
+}
+
 export async function assertBalances({ devices, history }: Simulation): Promise<void> {
   const expected = [...history.creditDeltas.values()].reduce((sum, delta) => sum + delta, 0);
   for (const { name, services } of devices) {

@@ -8,6 +8,7 @@ import {
   assertMediaAvailable,
   assertNoRegression,
   assertNoTextLost,
+  assertNoUnlockLost,
 } from './invariants';
 import { createSimulationRandom } from './random';
 import { createSimulatedDevice, type SimulatedDevice } from './simulatedDevice';
@@ -94,6 +95,7 @@ async function assertFinalState(simulation: Simulation): Promise<void> {
   const entries = (await devices[0]?.listEntries()) ?? [];
   await assertConverged(devices);
   assertNoTextLost(history, entries);
+  assertNoUnlockLost(history, entries);
   assertExpectedWinners(history, entries);
   await assertBalances(simulation);
   await assertMediaAvailable(simulation);

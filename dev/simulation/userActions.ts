@@ -94,7 +94,8 @@ export const USER_ACTIONS = {
   async unlockEntry(simulation, device) {
     const entry = await pickEntry(simulation, device, false);
     if (!entry) return;
-    await device.credits.spendCredit(entry.id);
+    const { unlockTimes } = await device.credits.spendCredit(entry.id);
+    simulation.history.unlocks.push({ entryId: entry.id, unlockTimes });
     const unlockKey = `${entry.id}:${entry.addedAt}:${entry.unlockTimes.length}`;
     simulation.history.creditDeltas.set(unlockKey, -1);
   },

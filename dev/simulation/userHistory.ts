@@ -24,6 +24,7 @@ export interface UserHistory {
   /** Entries that a device held when its user deleted all entries. */
   erasedEntryIds: Set<string>;
   lastErasureStep: number;
+  unlocks: { entryId: string; unlockTimes: Timestamp[] }[];
   /** The credits gained or spent by each distinct purchase or unlock. */
   creditDeltas: Map<string, number>;
 }
@@ -37,6 +38,7 @@ export function createUserHistory(): UserHistory {
     readdedEntryIds: new Set(),
     erasedEntryIds: new Set(),
     lastErasureStep: -1,
+    unlocks: [],
     creditDeltas: new Map(),
   };
 }

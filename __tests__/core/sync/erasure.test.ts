@@ -1,4 +1,4 @@
-import { saveLocalEntry } from '../../../src/core/journal/entryRepository';
+import { exportZip, importZip } from '../../support/archive';
 import { eraseAllEntries } from '../../../src/core/journal/erasure';
 import {
   addDevice,
@@ -152,16 +152,14 @@ it('keeps words typed into an open Composer after the erasure arrived', async ()
 
 it.each([true, false])('keeps a restore, with the erasure synced first: %s', async (isSynced) => {
   const { phone, tablet, advanceTo, syncBoth } = await createDevicePair();
-  const entry = await seedEntry(phone, '2027-01-09T09:00:00Z', 'restored text');
+  await seedEntry(phone, '2027-01-09T09:00:00Z', 'restored text');
+  const zipBytes = await exportZip(phone);
   await syncBoth();
   advanceTo('11:00');
   await eraseAllEntries(phone);
   if (isSynced) await syncBoth();
-  advanceTo('12:00');
 
-  await phone.database.runTransaction((transaction) =>
-    saveLocalEntry(transaction, { ...entry, source: 'restored', addedAt: phone.time.getNow() }),
-  );
+  await importZip(phone, zipBytes);
   await syncBoth();
 
   expect(await listTexts(phone)).toEqual(['restored text']);
