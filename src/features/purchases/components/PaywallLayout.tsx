@@ -53,7 +53,12 @@ export function PaywallLayout({
         <AppText variant="title" role="heading" align="center">
           {title}
         </AppText>
-        <AppText color="onSurfaceVariant" align="center" style={styles.message}>
+        <AppText
+          color="onSurfaceVariant"
+          align="center"
+          maxFontSizeMultiplier={1.4}
+          style={styles.message}
+        >
           {message}
         </AppText>
       </View>
