@@ -10,10 +10,10 @@ import {
 } from '../../../../core/cards/textFit';
 import { breakAtEveryWord } from '../../../../core/cards/truncateText';
 import type { TextRun } from '../../../../models/RichText';
+import type { CardStyle } from '../../../../models/Settings';
 import { ReportCardStatusContext } from './cardStatus';
 import { CardText } from './CardText';
 import { getFontSizeRange, getLineHeight, getTypeface } from './cardTypography';
-import type { CardStyle } from '../../../../models/Settings';
 
 /** Yoga clamps text to its parent's size, so the probe is larger than any candidate. */
 const PROBE_SIZE = 5000;
