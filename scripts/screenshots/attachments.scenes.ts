@@ -7,7 +7,7 @@ import type { Scene } from './Scene';
 
 async function openComposer(page: Page): Promise<void> {
   await pressButton(page, 'New entry');
-  await page.locator('[contenteditable=true]').fill('Walked up the ridge instead of answering email.');
+  await page.getByLabel('Entry text').fill('Walked up the ridge instead of answering email.');
 }
 
 async function recordVoiceNote(page: Page): Promise<void> {

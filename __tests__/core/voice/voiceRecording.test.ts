@@ -1,11 +1,17 @@
 import { getSampleAudioDurationMs } from '../../../dev/sampleAudio';
 import { createEditSession } from '../../../src/core/journal/editSession';
 import { findEntry } from '../../../src/core/journal/entryRepository';
+import { unlockEntry } from '../../../src/core/journal/unlockEntry';
 import { MAX_PEAK_COUNT } from '../../../src/core/voice/peaks';
 import { RECENT_PEAK_COUNT } from '../../../src/core/voice/recordingMeter';
 import { createVoiceRecording, SAMPLE_TIMEOUT_MS } from '../../../src/core/voice/voiceRecording';
 import { flushPromises, registerCleanup } from '../../support/cleanup';
-import { createBody, startTestServices, type TestOptions } from '../../support/testServices';
+import {
+  createBody,
+  seedEntry,
+  startTestServices,
+  type TestOptions,
+} from '../../support/testServices';
 
 async function createTestRecording(options?: TestOptions) {
   const services = await startTestServices(options);
@@ -84,6 +90,7 @@ describe('saving', () => {
     await recording.save();
 
     expect(await getStoredNotes()).toEqual([]);
+    expect(recording.getValue()).toEqual({ status: 'idle' });
   });
 
   it('deletes the file on discard', async () => {
@@ -163,6 +170,25 @@ describe('the lock', () => {
       deleted: false,
       attachments: [{ kind: 'voice' }],
     });
+  });
+
+  it('attaches a recording when an unlock expires', async () => {
+    const services = await startTestServices();
+    const { id } = await seedEntry(services, '2027-01-08T12:00:00Z');
+    const entry = await services.database.runTransaction((transaction) =>
+      unlockEntry(transaction, id, services.time.getNow()),
+    );
+    services.clock.advanceTime({ hours: 23, minutes: 59 });
+    const session = createEditSession({ ...services, ...services.device }, entry);
+    registerCleanup(session.start());
+    await createVoiceRecording(services, session).start();
+
+    services.clock.advanceTime({ minutes: 1 });
+    await flushPromises();
+
+    expect((await findEntry(services.database, id))?.attachments).toMatchObject([
+      { durationSec: 60 },
+    ]);
   });
 
   it('refuses a recording that starts after it', async () => {

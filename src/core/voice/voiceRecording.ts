@@ -141,7 +141,9 @@ export function createVoiceRecording(
       const durationMs = Math.min(meter.getValue().positionMs, MAX_RECORDING_DURATION_MS);
       if (durationMs === 0) {
         await fileStore.deletePath(capture.temporaryPath);
-        return { status: 'startFailed', errorCode: 'RECORDING_FAILED' };
+        return stopReason === 'interruption'
+          ? { status: 'startFailed', errorCode: 'RECORDING_FAILED' }
+          : { status: 'idle' };
       }
       const extension = capture.temporaryPath.slice(capture.temporaryPath.lastIndexOf('.') + 1);
       capture.localPath ??= await media.storeFile(capture.temporaryPath, extension);

@@ -31,16 +31,24 @@ export function LocationScreen(): ReactElement {
       />
       <View style={styles.actions}>
         <Button
+          label={t('ui.cancel')}
+          variant="secondary"
+          onPress={editor.cancelAndClose}
+          style={styles.button}
+        />
+        <Button
           label={t('attachments.location.save')}
           disabled={!editor.canSave}
           onPress={editor.saveAndClose}
+          style={styles.button}
         />
-        <Button label={t('ui.cancel')} variant="text" onPress={editor.cancelAndClose} />
       </View>
     </SheetLayout>
   );
 }
 
 const styles = StyleSheet.create({
-  actions: { gap: spacing.xs },
+  // One row, so that the sheet fits above the keyboard of a small phone.
+  actions: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
+  button: { flexGrow: 1 },
 });
