@@ -5,9 +5,6 @@ import { DEVICES, emulateDevice } from './devices';
 
 const ACTION_TIMEOUT_MS = 60_000;
 
-/** op-sqlite's web build takes the semicolons in a CREATE TRIGGER for several statements. */
-const TRIGGER_WARNING = '[op-sqlite] Web execute() runs full SQL strings.';
-
 export interface PreviewOptions {
   /** The device time at the first launch. The clock runs on from there. */
   now?: string;
@@ -66,10 +63,7 @@ export async function openPreviewPage(
   const consoleProblems: string[] = [];
   page.on('pageerror', (error) => consoleProblems.push(error.stack ?? error.message));
   page.on('console', (message) => {
-    const isProblem = ['error', 'warning'].includes(message.type());
-    if (isProblem && !message.text().startsWith(TRIGGER_WARNING)) {
-      consoleProblems.push(message.text());
-    }
+    if (['error', 'warning'].includes(message.type())) consoleProblems.push(message.text());
   });
 
   await page.goto(url);

@@ -21,16 +21,18 @@ export function Banner({ text, icon, tone = 'neutral', action, style }: BannerPr
   return (
     <View style={[styles.banner, { backgroundColor: colors[fill] }, style]}>
       <Icon name={icon} size={20} color={content} />
-      <AppText role="alert" variant="label" color={content} style={styles.text}>
-        {text}
-      </AppText>
-      {action && (
-        <PressableOpacity onPress={() => action.onPress()} style={styles.action}>
-          <AppText variant="label" color={content} align="center" style={styles.actionLabel}>
-            {action.label}
-          </AppText>
-        </PressableOpacity>
-      )}
+      <View style={styles.body}>
+        <AppText role="alert" variant="label" color={content} style={styles.text}>
+          {text}
+        </AppText>
+        {action && (
+          <PressableOpacity onPress={() => action.onPress()} style={styles.action}>
+            <AppText variant="label" color={content} style={styles.actionLabel}>
+              {action.label}
+            </AppText>
+          </PressableOpacity>
+        )}
+      </View>
     </View>
   );
 }
@@ -43,10 +45,18 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.lg,
     borderRadius: radii.tile,
   },
-  text: { flex: 1, paddingVertical: spacing.md, fontWeight: '400' },
+  // The action drops below a text that does not fit beside it.
+  body: {
+    flex: 1,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    columnGap: spacing.md,
+  },
+  text: { flexShrink: 1, paddingVertical: spacing.md, fontWeight: '400' },
   action: {
     minWidth: layout.touchTarget,
-    maxWidth: '40%',
     minHeight: layout.touchTarget,
     justifyContent: 'center',
   },

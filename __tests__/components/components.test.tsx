@@ -1,0 +1,119 @@
+import { act, fireEvent, render, screen } from '@testing-library/react-native';
+import { Provider as JotaiProvider } from 'jotai';
+import type { ReactElement } from 'react';
+import { I18nextProvider } from 'react-i18next';
+
+import { Button } from '../../src/components/Button';
+import { ConfirmDialog } from '../../src/components/ConfirmDialog';
+import { ErrorState } from '../../src/components/ErrorState';
+import { RichText } from '../../src/components/RichText';
+import { ToastHost } from '../../src/components/ToastHost';
+import { AppError } from '../../src/core/errors';
+import { createTranslator } from '../../src/core/i18n/createTranslator';
+import { useToast } from '../../src/hooks/useToast';
+import { ThemeProvider } from '../../src/theme';
+
+function renderThemed(element: ReactElement) {
+  render(
+    <JotaiProvider>
+      <I18nextProvider i18n={createTranslator()}>
+        <ThemeProvider appearance="light">
+          {element}
+          <ToastHost />
+        </ThemeProvider>
+      </I18nextProvider>
+    </JotaiProvider>,
+  );
+}
+
+const pressButton = (name: string) => fireEvent.press(screen.getByRole('button', { name }));
+
+beforeEach(() => jest.useFakeTimers());
+afterEach(() => jest.useRealTimers());
+
+describe('Button', () => {
+  it('ignores a press while it is busy', () => {
+    const onPress = jest.fn();
+    renderThemed(<Button label="Buy" isBusy onPress={onPress} />);
+
+    pressButton('Buy');
+
+    expect(onPress).not.toHaveBeenCalled();
+  });
+});
+
+describe('ErrorState', () => {
+  it('never shows the technical message', () => {
+    renderThemed(<ErrorState error={new Error('ENOENT')} onRetry={jest.fn()} />);
+
+    expect(screen.getByText('Something went wrong. Please try again.')).toBeOnTheScreen();
+  });
+});
+
+describe('RichText', () => {
+  it('combines all four marks', () => {
+    renderThemed(
+      <RichText
+        runs={[
+          { text: 'a', marks: [] },
+          { text: 'all', marks: ['bold', 'italic', 'underline', 'strike'] },
+        ]}
+      />,
+    );
+
+    expect(screen.getByText('all')).toHaveStyle({
+      fontWeight: '700',
+      fontStyle: 'italic',
+      textDecorationLine: 'underline line-through',
+    });
+  });
+});
+
+describe('ConfirmDialog', () => {
+  it('cannot be cancelled while it is busy', () => {
+    const onCancel = jest.fn();
+    renderThemed(
+      <ConfirmDialog
+        visible
+        isBusy
+        title="Delete?"
+        confirmLabel="Delete"
+        onConfirm={jest.fn()}
+        onCancel={onCancel}
+      />,
+    );
+
+    pressButton('Cancel');
+    fireEvent(screen.getByText('Delete?'), 'requestClose');
+
+    expect(onCancel).not.toHaveBeenCalled();
+  });
+});
+
+describe('toast', () => {
+  function FailingButton() {
+    const { showError } = useToast();
+    return <Button label="Save" onPress={() => showError(new AppError('ENTRY_LOCKED', 'late'))} />;
+  }
+
+  it('disappears after three seconds', () => {
+    renderThemed(<FailingButton />);
+    pressButton('Save');
+    expect(screen.getByText('Locked.')).toBeOnTheScreen();
+
+    act(() => jest.advanceTimersByTime(3000));
+
+    expect(screen.queryByText('Locked.')).not.toBeOnTheScreen();
+  });
+
+  it('restarts its timeout when the same text is shown again', () => {
+    renderThemed(<FailingButton />);
+    pressButton('Save');
+    act(() => jest.advanceTimersByTime(2000));
+
+    pressButton('Save');
+    act(() => jest.advanceTimersByTime(2000));
+
+    expect(screen.getByText('Locked.')).toBeOnTheScreen();
+  });
+});
