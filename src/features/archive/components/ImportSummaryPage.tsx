@@ -19,7 +19,7 @@ export function ImportSummaryPage({ summary }: ImportSummaryPageProps): ReactEle
   const { format, importedCount, duplicateCount, issues, stopCode } = summary;
   const skippedCount = duplicateCount + issues.filter(isSkippedEntry).length;
   const isCancelled = stopCode === 'ARCHIVE_CANCELLED';
-  const progressMessage = `${t('archive.summary.kept', { count: importedCount })} ${t('archive.summary.resume')}`;
+  const progressMessage = t('archive.summary.kept', { count: importedCount });
 
   return (
     <ResultPage
