@@ -264,6 +264,19 @@ describe('archive variants', () => {
     expect(entries).toMatchObject([{ plainText: 'Entry 0', attachments: [{ kind: 'photo' }] }]);
   });
 
+  it('takes an entry that two JSON files share from the larger file', async () => {
+    const { summary, entries } = await importArchive(
+      createZip({
+        'Old.json': createDayOneJson([createDayOneEntry(0)]),
+        'New.json': json,
+        ...PHOTO_FILES,
+      }),
+    );
+
+    expect(entries).toMatchObject([{ attachments: [{ kind: 'photo' }] }]);
+    expect(summary).toMatchObject({ duplicateCount: 0, issues: [{ reason: 'repeatedEntry' }] });
+  });
+
   it('imports the other journals when one JSON file is malformed', async () => {
     const { summary } = await importArchive(
       createDayOneZip(createEntries(2), { 'Travel.json': '{"entries": [' }),

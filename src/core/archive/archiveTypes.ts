@@ -16,7 +16,13 @@ export interface TaskOptions {
 }
 
 /** Reasons for which a whole entry is left out. */
-const SKIP_REASONS = ['unreadableEntry', 'undatedEntry', 'emptyEntry', 'deletedEntry'] as const;
+const SKIP_REASONS = [
+  'unreadableEntry',
+  'undatedEntry',
+  'emptyEntry',
+  'deletedEntry',
+  'repeatedEntry',
+] as const;
 
 /** In the order of display. */
 export const ISSUE_REASONS = [

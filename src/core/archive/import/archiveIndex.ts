@@ -61,7 +61,8 @@ function selectJsonFiles(files: ArchiveFile[]): ArchiveFile[] {
     throw new AppError('ARCHIVE_UNSUPPORTED', `archive has ${jsonFiles.length} JSON files`);
   }
   jsonFiles.forEach(({ name, sizeBytes }) => assertJsonSize(name, sizeBytes));
-  return jsonFiles;
+  // When two exports of one journal are zipped together, the fuller one supplies the entries.
+  return jsonFiles.sort((first, second) => second.sizeBytes - first.sizeBytes);
 }
 
 async function listEntries(zipArchiver: ZipArchiver, { path, name }: PickedDocument) {

@@ -89,14 +89,17 @@ export async function scanArchive(
     for (const [candidateIndex, candidate] of candidates.entries()) {
       throwIfAborted(signal);
       const { entryId, dayKey, isDeleted } = candidate;
-      if (!storedEntries.has(entryId) && !seenEntryIds.has(entryId)) {
-        seenEntryIds.add(entryId);
+      if (seenEntryIds.has(entryId)) {
+        tally.issues.push({ reason: 'repeatedEntry', dayKey });
+      } else if (!storedEntries.has(entryId)) {
         tally.issues.push(...candidate.issues);
         await onCandidate(candidate, getFraction(candidateIndex / candidates.length));
       } else if (!isDeleted) {
-        if (storedEntries.get(entryId)) tally.issues.push({ reason: 'deletedEntry', dayKey });
+        const isDeletedHere = storedEntries.get(entryId);
+        if (isDeletedHere) tally.issues.push({ reason: 'deletedEntry', dayKey });
         else tally.duplicateCount += 1;
       }
+      seenEntryIds.add(entryId);
     }
   }
 

@@ -18,6 +18,7 @@ const REASON_ICONS: Record<IssueReason, IconName> = {
   undatedEntry: 'calendar-question-outline',
   emptyEntry: 'file-outline',
   deletedEntry: 'trash-can-outline',
+  repeatedEntry: 'content-copy',
   unavailableMedia: 'cloud-off-outline',
   missingMedia: 'image-off-outline',
   unreadableMedia: 'image-broken-variant',
