@@ -8,6 +8,7 @@ import { createVisionCameraMock } from '../support/visionCameraMock';
 
 jest.mock('react-native-vision-camera', () => ({
   VisionCamera: {},
+  CommonDynamicRanges: { ANY_SDR: { bitDepth: 'sdr-8-bit' } },
   CommonResolutions: { HD_16_9: { width: 720, height: 1280 } },
 }));
 jest.mock('../../src/adapters/specs/NativeInksetAudio', () => ({
@@ -64,7 +65,7 @@ describe('openSession', () => {
     expect(library.videoOutputs.map(({ options }) => options.enableAudio)).toEqual([true, false]);
   });
 
-  it('requests 720p at 30 fps', async () => {
+  it('requests 8-bit 720p at 30 fps', async () => {
     await camera.openSession(['front']);
 
     const [output] = library.videoOutputs;
@@ -72,6 +73,7 @@ describe('openSession', () => {
     expect(library.getConnections()[0]!.constraints).toEqual([
       { resolutionBias: output },
       { fps: 30 },
+      { videoDynamicRange: { bitDepth: 'sdr-8-bit' } },
     ]);
   });
 

@@ -3,6 +3,7 @@ import {
   type CameraSession as LibrarySession,
   type CameraSessionConnection,
   type CameraVideoOutput,
+  CommonDynamicRanges,
   CommonResolutions,
   VisionCamera,
 } from 'react-native-vision-camera';
@@ -62,8 +63,13 @@ function createStream(
       { output: previewOutput, mirrorMode },
       { output: videoOutput, mirrorMode },
     ],
-    // Without the bias, the preview output pulls the format toward the screen's resolution.
-    constraints: [{ resolutionBias: videoOutput }, { fps: FRAME_RATE }],
+    constraints: [
+      // Without the bias, the preview output pulls the format toward the screen's resolution.
+      { resolutionBias: videoOutput },
+      { fps: FRAME_RATE },
+      // The library has no default preference, and a 10-bit format cannot record H.264.
+      { videoDynamicRange: CommonDynamicRanges.ANY_SDR },
+    ],
   };
   return { feed, videoOutput, connection };
 }

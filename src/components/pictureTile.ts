@@ -6,6 +6,8 @@ export interface PictureTileProps {
   attachment: Attachment;
   /** A 'row' tile is not interactive, and a 'detail' tile fills its parent's width. */
   variant: 'row' | 'composer' | 'detail';
+  /** Overrides the side of a 'row' or 'composer' tile, in points. */
+  side?: number;
 }
 
 export const TILE_SIDES = { row: 72, composer: 104 } as const;
@@ -14,8 +16,11 @@ export const TILE_SIDES = { row: 72, composer: 104 } as const;
 const MIN_ASPECT_RATIO = 4 / 5;
 const MAX_ASPECT_RATIO = 2;
 
-export function getTileSize({ attachment, variant }: PictureTileProps): ViewStyle {
-  if (variant !== 'detail') return { width: TILE_SIDES[variant], height: TILE_SIDES[variant] };
+export function getTileSize({ attachment, variant, side }: PictureTileProps): ViewStyle {
+  if (variant !== 'detail') {
+    const tileSide = side ?? TILE_SIDES[variant];
+    return { width: tileSide, height: tileSide };
+  }
   const aspectRatio = attachment.width / attachment.height || 1;
   return {
     width: '100%',

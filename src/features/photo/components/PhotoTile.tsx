@@ -9,7 +9,7 @@ import { useMediaUri } from '../../../hooks/useMediaUri';
 import { radii, useAppTheme } from '../../../theme';
 import { MediaPlaceholder } from '../../sync/components/MediaPlaceholder';
 
-export function PhotoTile({ attachment, variant }: PictureTileProps): ReactElement {
+export function PhotoTile({ attachment, variant, side }: PictureTileProps): ReactElement {
   const { t } = useTranslation();
   const { colors } = useAppTheme();
   const navigation = useNavigation();
@@ -18,7 +18,7 @@ export function PhotoTile({ attachment, variant }: PictureTileProps): ReactEleme
     variant === 'detail' ? localPath : (thumbnailPath ?? localPath),
   );
   const frame = [
-    getTileSize({ attachment, variant }),
+    getTileSize({ attachment, variant, side }),
     variant === 'detail' ? styles.largeFrame : styles.smallFrame,
     { backgroundColor: colors.surfaceVariant },
   ];

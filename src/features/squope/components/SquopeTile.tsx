@@ -9,16 +9,16 @@ import { getSquopeShape } from '../squopeShape';
 import { SquopePlayer } from './SquopePlayer';
 import { SquopeThumbnail } from './SquopeThumbnail';
 
-function getFrameStyle({ attachment, variant }: PictureTileProps): ViewStyle {
-  const size = getTileSize({ attachment, variant });
+function getFrameStyle({ attachment, variant, side }: PictureTileProps): ViewStyle {
+  const size = getTileSize({ attachment, variant, side });
   if (variant === 'composer' && attachment.split) {
-    return { ...size, ...getSquopeShape(false), width: 2 * TILE_SIDES.composer };
+    return { ...size, ...getSquopeShape(false), width: 2 * (side ?? TILE_SIDES.composer) };
   }
   const isSquare = variant !== 'detail' || attachment.width === attachment.height;
   return { ...size, ...getSquopeShape(isSquare) };
 }
 
-export function SquopeTile({ attachment, variant }: PictureTileProps): ReactElement {
+export function SquopeTile({ attachment, variant, side }: PictureTileProps): ReactElement {
   const { colors } = useAppTheme();
   const posterPath = attachment.thumbnailPath ?? attachment.localPath;
   const poster = useMediaUri(posterPath);
@@ -26,7 +26,7 @@ export function SquopeTile({ attachment, variant }: PictureTileProps): ReactElem
   const { data: uri, isError } = useMediaUri(variant === 'row' ? posterPath : attachment.localPath);
   const posterUri = attachment.thumbnailPath && poster.data;
   const frame = [
-    getFrameStyle({ attachment, variant }),
+    getFrameStyle({ attachment, variant, side }),
     { backgroundColor: colors.surfaceVariant },
   ];
 
