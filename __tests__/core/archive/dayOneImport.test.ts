@@ -94,6 +94,7 @@ describe('entries', () => {
   it.each([
     ['2021-03-02T03:30:00Z', 'America/Los_Angeles', '2021-03-01'],
     ['2021-03-01T20:00:00Z', 'Asia/Kolkata', '2021-03-02'],
+    ['2021-03-02 00:30:00+0100', 'Europe/London', '2021-03-01'],
     ['1951-10-17T10:18:42Z', 'Europe/London', '1951-10-17'],
     ['2021-06-01T23:30:00Z', 'Not/AZone', '2021-06-02'],
     ['2021-06-01T23:30:00Z', undefined, '2021-06-02'],
@@ -158,6 +159,12 @@ describe('entries', () => {
       placeName: 'The Meadows, Edinburgh',
       accuracyM: null,
     });
+  });
+
+  it('reads coordinates that are written as strings', async () => {
+    const { entries } = await importEntry({ location: { latitude: '55.95', longitude: '-3.19' } });
+
+    expect(entries[0]?.location).toMatchObject({ lat: 55.95, lon: -3.19 });
   });
 
   it('continues text over 100,000 characters in a second entry', async () => {

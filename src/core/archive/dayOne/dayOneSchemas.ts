@@ -1,21 +1,33 @@
+import { parseISO } from 'date-fns';
 import { z } from 'zod';
-
-import { timestampCodec } from '../../../models/entrySchemas';
 
 /** Outside this range a date is a placeholder, such as Foundation's `distantPast`. */
 const MIN_TIMESTAMP = Date.UTC(1000, 0);
 const MAX_TIMESTAMP = Date.UTC(4000, 0);
+
+/** Without a UTC offset, a date and time would be read in the device's zone. */
+const ZONED_TIME_PATTERN = /:\d\d(\.\d+)?(Z|[+-]\d\d(:?\d\d)?)$/;
 
 /** Day One omits fields freely, and one malformed field must not cost the entry its text. */
 function createLenientSchema<Schema extends z.ZodType>(schema: Schema) {
   return schema.optional().catch(undefined);
 }
 
+/** Tools that convert other journals to this format can write a number as a string. */
+function createCoordinateSchema(maxDegrees: number) {
+  const numberOrText = z.union([z.number(), z.string().trim().min(1).transform(Number)]);
+  return createLenientSchema(numberOrText.pipe(z.number().min(-maxDegrees).max(maxDegrees)));
+}
+
 const optionalString = createLenientSchema(z.string());
 const optionalNumber = createLenientSchema(z.number());
 const optionalBoolean = createLenientSchema(z.boolean());
 const optionalTimestamp = createLenientSchema(
-  timestampCodec.refine((timestamp) => timestamp >= MIN_TIMESTAMP && timestamp < MAX_TIMESTAMP),
+  z
+    .string()
+    .regex(ZONED_TIME_PATTERN)
+    .transform((text) => parseISO(text).getTime())
+    .pipe(z.number().min(MIN_TIMESTAMP).max(MAX_TIMESTAMP)),
 );
 
 const mediaItemSchema = z.object({
@@ -29,8 +41,8 @@ const mediaItemSchema = z.object({
 const mediaListSchema = z.array(mediaItemSchema.catch({})).catch([]);
 
 const locationSchema = z.object({
-  latitude: createLenientSchema(z.number().min(-90).max(90)),
-  longitude: createLenientSchema(z.number().min(-180).max(180)),
+  latitude: createCoordinateSchema(90),
+  longitude: createCoordinateSchema(180),
   userLabel: optionalString,
   placeName: optionalString,
   localityName: optionalString,
