@@ -10,6 +10,8 @@ export async function findAccessibilityViolations(page: Page): Promise<string[]>
       // These test the browser's keyboard focus order, which says nothing about VoiceOver.
       'aria-hidden-focus': { enabled: false },
       'scrollable-region-focusable': { enabled: false },
+      // iOS reads a row's secondary text as its hint, which this rule does not count.
+      'label-content-name-mismatch': { enabled: false },
     })},
   })`);
   return violations.flatMap(({ id, nodes }) =>

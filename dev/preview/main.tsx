@@ -4,10 +4,10 @@ import { App } from '../../src/app/App';
 import type { Services } from '../../src/core/services';
 import { DevPanel } from '../panel/DevPanel';
 import { loadSampleJournal } from '../sampleJournal/loadSampleJournal';
+import { adaptWebEditor } from './adaptWebEditor';
 import { openBrowserHost } from './browserHost';
 import { acquireStorageLock, applyRequestedReset } from './browserStorage';
 import { createPreviewDependencies } from './createPreviewDependencies';
-import { labelEditor } from './labelEditor';
 
 const appRoot = createRoot(document.getElementById('root')!);
 const panelElement = window.parent.document.getElementById('panel');
@@ -39,7 +39,7 @@ function publishServices(services: Services): void {
   panelRoot?.render(<DevPanel dependencies={dependencies} services={services} />);
 }
 
-labelEditor();
+adaptWebEditor();
 window.inkset = { ...window.inkset, dependencies };
 panelRoot?.render(<DevPanel dependencies={dependencies} services={null} />);
 appRoot.render(<App dependencies={dependencies} views={views} onReady={publishServices} />);

@@ -47,6 +47,17 @@ export const scenes: Scene[] = [
       await selectChoice(page, 'Timeline');
     },
   },
+  {
+    name: 'history-empty-month',
+    hasSampleJournal: true,
+    async prepare(page) {
+      await pressButton(page, 'History');
+      await pressButton(page, /choose a month/);
+      await pressButton(page, 'Previous year');
+      await pressButton(page, 'Previous year');
+      await selectChoice(page, 'September 2025');
+    },
+  },
   { name: 'search-prompt', prepare: (page) => pressButton(page, 'Search') },
   { name: 'search-results', hasSampleJournal: true, prepare: (page) => searchFor(page, 'lemon') },
   {

@@ -58,6 +58,7 @@ const styles = StyleSheet.create({
   action: {
     minWidth: layout.touchTarget,
     minHeight: layout.touchTarget,
+    paddingVertical: spacing.sm,
     justifyContent: 'center',
   },
   actionLabel: { textDecorationLine: 'underline' },

@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, Text, View } from 'react-native';
 
 import { AppText } from '../../../components/AppText';
 import { Icon } from '../../../components/Icon';
@@ -10,7 +10,7 @@ import { PressableOpacity } from '../../../components/PressableOpacity';
 import { getYear } from '../../../core/browse/monthKey';
 import { useFormatters } from '../../../hooks/useFormatters';
 import type { MonthKey } from '../../../models/Time';
-import { layout, spacing } from '../../../theme';
+import { layout, spacing, useAppTheme } from '../../../theme';
 
 interface MonthTitleProps {
   monthKey: MonthKey;
@@ -20,6 +20,7 @@ interface MonthTitleProps {
 
 export function MonthTitle({ monthKey, latestMonthKey, onStep }: MonthTitleProps): ReactElement {
   const { t } = useTranslation();
+  const { colors } = useAppTheme();
   const navigation = useNavigation();
   const { formatDate } = useFormatters();
 
@@ -32,9 +33,7 @@ export function MonthTitle({ monthKey, latestMonthKey, onStep }: MonthTitleProps
       >
         <AppText variant="title" style={styles.text}>
           {formatDate(monthKey, 'month')}{' '}
-          <AppText variant="title" color="onSurfaceVariant">
-            {getYear(monthKey)}
-          </AppText>
+          <Text style={{ color: colors.onSurfaceVariant }}>{getYear(monthKey)}</Text>
         </AppText>
         <Icon name="menu-down" size={20} color="onSurfaceVariant" />
       </PressableOpacity>
@@ -56,5 +55,6 @@ export function MonthTitle({ monthKey, latestMonthKey, onStep }: MonthTitleProps
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', marginRight: -spacing.md },
   title: { flex: 1, minHeight: layout.touchTarget, flexDirection: 'row', alignItems: 'center' },
-  text: { flexShrink: 1 },
+  // "September 2026" stays on one line at a width of 375 points.
+  text: { flexShrink: 1, fontSize: 31 },
 });

@@ -8,7 +8,7 @@ type EditorElement = HTMLElement & { editor: { schema: Schema } };
  * Closes two gaps between the editor's web build and its iOS build: the web build drops the
  * accessibility props, and collapses the spaces of the text that it loads.
  */
-export function labelEditor(): void {
+export function adaptWebEditor(): void {
   new MutationObserver(() => {
     const element = document.querySelector<EditorElement>('.ProseMirror:not([aria-label])');
     if (!element) return;
