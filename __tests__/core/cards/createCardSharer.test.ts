@@ -3,6 +3,7 @@ import { createFakeInstagramStories } from '../../../dev/fakeInstagramStories';
 import { createFakeShareSheet } from '../../../dev/fakeShareSheet';
 import { createCardSharer, type ShareTarget } from '../../../src/core/cards/createCardSharer';
 import { flushPromises } from '../../support/cleanup';
+import { createTestDevice, startTestServices } from '../../support/testServices';
 
 const CARD_BYTES = Uint8Array.of(1, 2, 3);
 
@@ -112,4 +113,14 @@ it('deletes the capture when it cannot be renamed', async () => {
   await expect(shareCard('shareSheet')).rejects.toThrow('move failed');
 
   expect(await listTemporaryFiles()).toEqual([]);
+});
+
+it('deletes at launch a card that a terminated share left behind', async () => {
+  const device = createTestDevice();
+  const cardPath = `${device.fileStore.temporaryDirectory}/Inkset.png`;
+  await device.fileStore.writeBytes(cardPath, CARD_BYTES);
+
+  await startTestServices({ device });
+
+  expect(await device.fileStore.getFileInfo(cardPath)).toBeNull();
 });

@@ -10,8 +10,8 @@ const MAX_WORD_LENGTH = 30;
 const GRAPHEME =
   /[\u{1f1e6}-\u{1f1ff}]{2}|.(?:\p{M}|[\u{1f3fb}-\u{1f3ff}]|[\u{e0020}-\u{e007f}]|\u200d.)*/gsu;
 
-/** Whitespace, or a character that a line can break around: CJK, kana, full-width or emoji. */
-const WORD_SEPARATOR = /[\s\u2e80-\u9fff\uf900-\ufaff\uff00-\uffef\u{1f000}-\u{3ffff}]/u;
+/** Whitespace, or characters that a line can break around: CJK, kana, full-width or emoji. */
+const WORD_SEPARATOR = /[\s\u2e80-\u9fff\uf900-\ufaff\uff00-\uffef\u{1f000}-\u{3ffff}]+/u;
 
 function findCutIndex(text: string, maxLength: number): number {
   let graphemeBoundary = 0;
@@ -38,6 +38,5 @@ export function truncateRuns(runs: TextRun[], maxLength: number): TextRun[] {
 
 /** Puts each word on its own line, so that the text is as wide as its widest word. */
 export function breakAtEveryWord(runs: TextRun[]): TextRun[] {
-  const separators = new RegExp(`${WORD_SEPARATOR.source}+`, 'gu');
-  return runs.map((run) => ({ ...run, text: run.text.replace(separators, '\n') }));
+  return runs.map((run) => ({ ...run, text: run.text.split(WORD_SEPARATOR).join('\n') }));
 }
