@@ -25,13 +25,4 @@ export const syncMigration = [
     delete_at INTEGER
   ) STRICT, WITHOUT ROWID`,
   `CREATE INDEX cloud_file_deletions_by_time ON cloud_file_deletions (delete_at)`,
-  `CREATE TRIGGER queue_cloud_file_deletion AFTER DELETE ON attachment_files BEGIN
-    INSERT OR IGNORE INTO cloud_file_deletions (file_name, entry_id)
-      VALUES (old.local_path, old.entry_id);
-    INSERT OR IGNORE INTO cloud_file_deletions (file_name, entry_id)
-      SELECT old.thumbnail_path, old.entry_id WHERE old.thumbnail_path IS NOT NULL;
-  END`,
-  `CREATE TRIGGER cancel_cloud_file_deletion AFTER INSERT ON attachment_files BEGIN
-    DELETE FROM cloud_file_deletions WHERE file_name IN (new.local_path, new.thumbnail_path);
-  END`,
 ];
