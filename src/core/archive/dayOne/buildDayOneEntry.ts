@@ -1,4 +1,4 @@
-import { v4 as createUuid, v5 as deriveUuid } from 'uuid';
+import { v4 as createUuid } from 'uuid';
 
 import type { Attachment } from '../../../models/Attachment';
 import type { Entry } from '../../../models/Entry';
@@ -49,8 +49,7 @@ export async function buildDayOneEntry(
 
   // Sync identifies a version by (updatedAt, deviceId). Deriving deviceId from what can differ
   // makes two devices' imports of one entry the same version only when their content is the same.
-  const fingerprint = [modifiedDate, ...attachments.map(({ id }) => id)].join();
-  const deviceId = `day-one-${deriveUuid(fingerprint, draft.id)}`;
+  const deviceId = `day-one:${modifiedDate ?? 0}:${attachments[0]?.id ?? 'text'}`;
   // A future-dated entry must be past its lockAt on every device too.
   const lockAt = Math.min(draft.createdAt + 1, context.services.time.getNow());
   const updatedAt = lockAt - 1;

@@ -38,7 +38,7 @@ const mediaItemSchema = z.object({
   pdfName: optionalString,
 });
 
-const mediaListSchema = z.array(mediaItemSchema.catch({})).catch([]);
+const mediaListSchema = z.array(mediaItemSchema.catch({})).default([]).catch([]);
 
 const locationSchema = z.object({
   latitude: createCoordinateSchema(90),
@@ -57,7 +57,7 @@ export const dayOneEntrySchema = z.object({
   timeZone: optionalString,
   text: optionalString,
   richText: optionalString,
-  tags: z.array(z.string()).catch([]),
+  tags: z.array(z.string()).default([]).catch([]),
   location: createLenientSchema(locationSchema),
   photos: mediaListSchema,
   videos: mediaListSchema,

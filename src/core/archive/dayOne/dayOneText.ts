@@ -8,8 +8,8 @@ import { convertRichText, hasUnsupportedObject } from './convertRichText';
 import { type DayOneEntry, richTextSchema } from './dayOneSchemas';
 
 /** Prefers `richText`, which is unescaped, unless it would lose words that `text` has. */
-function convertBody({ richText = '', text = '' }: DayOneEntry): ConvertedText {
-  const { data: nodes } = richTextSchema.safeParse(parseJson(richText || 'null'));
+function convertBody({ richText, text = '' }: DayOneEntry): ConvertedText {
+  const nodes = richText && richTextSchema.safeParse(parseJson(richText)).data;
   if (!nodes) return convertMarkdown(text);
   const converted = convertRichText(nodes);
   const isIncomplete = hasUnsupportedObject(nodes) || converted.lines.every(isBlankLine);
