@@ -57,17 +57,34 @@ it('plays a split Squope with both cameras after a reload', async () => {
   expect(await sampleHalves(video)).toEqual(['green', 'violet']);
 });
 
-it('zooms a photo with a pinch', async () => {
+async function openPhotoViewer() {
   const page = await openPreview({ contextOptions: { hasTouch: true } });
   await pressButton(page, 'New entry');
   await pressButton(page, 'Photo');
   await pressButton(page, 'Choose from library');
   await pressButton(page, 'View photo');
   await page.getByRole('button', { name: 'Zoom in' }).waitFor();
+  return page;
+}
+
+it('zooms a photo with a pinch', async () => {
+  const page = await openPhotoViewer();
 
   await pinchOpen(page);
 
   await page.getByRole('button', { name: 'Zoom out' }).waitFor();
   const bounds = await page.getByRole('img', { name: 'Photo' }).boundingBox();
   expect(bounds!.width).toBeGreaterThan(1.5 * 390);
+});
+
+it('closes the photo viewer with a drag down', async () => {
+  const page = await openPhotoViewer();
+
+  await page.mouse.move(195, 400);
+  await page.mouse.down();
+  await page.mouse.move(195, 620, { steps: 6 });
+  await page.mouse.up();
+
+  await page.getByRole('button', { name: 'Zoom in' }).waitFor({ state: 'detached' });
+  expect(await page.getByRole('button', { name: 'View photo' }).isVisible()).toBe(true);
 });

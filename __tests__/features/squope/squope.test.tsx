@@ -1,7 +1,9 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
+import { createFakeFileStore } from '../../../dev/fakeFileStore';
+import { listFilePaths } from '../../../src/core/media/attachmentFiles';
 import { listSavedAttachments, listWorkingFiles } from '../../support/camera';
-import { getEditor, pressButton, renderApp, runAndFlush } from '../../support/renderApp';
+import { getEditor, launchApp, pressButton, renderApp, runAndFlush } from '../../support/renderApp';
 import {
   fireOnButton,
   holdRecordButton,
@@ -165,5 +167,36 @@ describe('Squope playback', () => {
 
     expect(screen.getByText('This Squope couldn’t be played.')).toBeOnTheScreen();
     expect(await listSavedAttachments(app.services)).toHaveLength(1);
+  });
+
+  it('plays from the new location after the app container path changes', async () => {
+    const { device, services, unmount } = await renderPlayingSquope();
+    unmount();
+    const fileStore = createFakeFileStore({ containerPath: '/updated-container' });
+    for (const name of (await listSavedAttachments(services)).flatMap(listFilePaths)) {
+      const bytes = await device.fileStore.readBytes(services.media.getAbsolutePath(name));
+      await fileStore.writeBytes(`${fileStore.mediaDirectory}/${name}`, bytes);
+    }
+    await launchApp({ ...device, fileStore });
+    const thumbnail = await screen.findByRole('img', { name: 'Squope, 0:03' });
+    await runAndFlush(() => fireEvent.press(thumbnail));
+
+    await pressButton('Play Squope, 0:03');
+
+    expect(getPlayer().props['aria-label']).toContain('/updated-container/');
+  });
+
+  it('shows a placeholder and keeps the attachment when the video file is missing', async () => {
+    const app = await renderPlayingSquope();
+    const [squope] = await listSavedAttachments(app.services);
+    app.unmount();
+    await app.device.fileStore.deletePath(app.services.media.getAbsolutePath(squope!.localPath));
+    const { services } = await launchApp(app.device);
+    const thumbnail = await screen.findByRole('img', { name: 'Squope, 0:03' });
+
+    await runAndFlush(() => fireEvent.press(thumbnail));
+
+    expect(await screen.findByRole('img', { name: /^Squope\. / })).toBeOnTheScreen();
+    expect(await listSavedAttachments(services)).toEqual([squope]);
   });
 });
