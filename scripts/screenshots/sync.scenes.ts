@@ -49,7 +49,7 @@ function stallUpload(page: Page): Promise<void> {
     const { dependencies, services } = window.inkset;
     await services.sync.syncNow();
     dependencies.cloud.server.getAccount().resetZone();
-    dependencies.cloud.server.limits.maxBatchSize = 200;
+    dependencies.cloud.server.limits.maxBatchSize = 40;
     let savedCount = 0;
     dependencies.cloud.interceptRequests(({ recordNames }, send) => {
       if (savedCount > 0) return new Promise(() => undefined);

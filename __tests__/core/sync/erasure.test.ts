@@ -1,5 +1,5 @@
-import { exportZip, importZip } from '../../support/archive';
 import { eraseAllEntries } from '../../../src/core/journal/erasure';
+import { exportZip, importZip } from '../../support/archive';
 import {
   addDevice,
   createDevicePair,

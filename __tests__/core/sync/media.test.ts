@@ -207,6 +207,23 @@ describe('deletions', () => {
     expect(cloudFiles.size).toBe(2);
   });
 
+  it('keeps an unuploaded photo that a remote deletion releases under an open Composer', async () => {
+    const { phone, tablet, server, advanceTo, syncBoth } = await createDevicePair();
+    const entry = await writeTestEntry(phone, 'first');
+    await syncBoth();
+    await attachPhoto(phone, entry);
+    const composerEntry = await getEntry(phone, entry);
+    advanceTo('11:00');
+    await tablet.entries.deleteEntry(entry.id);
+    await syncDevices(tablet, phone);
+    await phone.media.deleteReleasedFiles();
+
+    await phone.entries.saveContent(composerEntry, { ...composerEntry, bodyRich: [] });
+    await syncDevices(phone);
+
+    expect(server.getAccount().files.size).toBe(2);
+  });
+
   it('keeps the files of an entry that was restored after Delete all', async () => {
     const { phone, server, advanceTime, syncBoth } = await createDevicePair();
     const photo = await seedPhotoEntry(phone, RECENT_TIME);

@@ -4,11 +4,14 @@ import type { Timestamp } from '../../models/Time';
 import { refreshDayRecord } from '../journal/dayRepository';
 import { MAX_CLOCK_SKEW_MS } from '../journal/entryLock';
 import { findEntry, writeEntry } from '../journal/entryRepository';
+import { listFilePaths } from '../media/attachmentFiles';
 import { getPlainText } from '../richText/textRuns';
 import type { SqlReader, Transaction } from '../storage/database';
+import { type AttachmentFiles, FILE_COLUMNS } from './attachmentStates';
 import { postponeFileDeletions } from './cloudFileDeletions';
 import { mergeEntries } from './mergeEntries';
 import { createRecordHandler, type MergedValue } from './recordHandler';
+import { NEEDS_UPLOAD } from './syncCounts';
 
 type LockState = Pick<Entry, 'state' | 'unlockedUntil'>;
 
@@ -73,18 +76,39 @@ async function updateAttachmentStates(
   }
 }
 
+/** The entry's files that exist only on this device. */
+async function listUnsyncedFiles(reader: SqlReader, entryId: string): Promise<string[]> {
+  const attachments = await reader.query<AttachmentFiles>(
+    `SELECT ${FILE_COLUMNS} FROM attachment_files WHERE entry_id = ? AND ${NEEDS_UPLOAD}`,
+    [entryId],
+  );
+  return attachments.flatMap(listFilePaths);
+}
+
+/** An open Composer can save a released attachment again, so its files stay until next launch. */
+async function stageReleasedFiles(transaction: Transaction, fileNames: string[]): Promise<void> {
+  for (const fileName of fileNames) {
+    await transaction.execute('UPDATE unreferenced_files SET is_staged = 1 WHERE local_path = ?', [
+      fileName,
+    ]);
+  }
+}
+
 async function writeValue(
   transaction: Transaction,
   value: MergedValue<PortableEntry>,
 ): Promise<void> {
   const { id, merged, now } = value;
   const stored = await findEntry(transaction, id);
+  const unsyncedFiles =
+    stored && merged.erasedAt === null ? await listUnsyncedFiles(transaction, id) : [];
   await writeEntry(transaction, {
     ...merged,
     ...getLockState(merged, stored, now),
     plainText: getPlainText(merged.bodyRich),
   });
   await updateAttachmentStates(transaction, value, stored);
+  await stageReleasedFiles(transaction, unsyncedFiles);
   if (stored && stored.dayKey !== merged.dayKey) await refreshDayRecord(transaction, stored.dayKey);
   if (stored && merged.erasedAt !== null) await postponeFileDeletions(transaction, id, now);
 }

@@ -50,7 +50,7 @@ export async function pushChanges(context: SyncContext): Promise<number> {
     );
     if (!batch) return refusedCount;
     context.assertActive();
-    if (totalCount > MAX_BATCH_SIZE) {
+    if (totalCount > batchSize) {
       context.reportProgress({
         direction: 'upload',
         recordCount: Math.min(recordCount, totalCount),

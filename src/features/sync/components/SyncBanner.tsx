@@ -1,13 +1,11 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
 
 import { Banner } from '../../../components/Banner';
 import { isQuestion } from '../../../core/sync/syncStatus';
 import { useObservableSelector } from '../../../hooks/useObservable';
 import { useServices } from '../../../hooks/useServices';
-import { spacing } from '../../../theme';
 import { useIsDismissedQuery } from '../hooks/syncQueries';
 import { getProblem, STATE_ICONS } from '../services/displayState';
 
@@ -30,11 +28,6 @@ export function SyncBanner(): ReactNode {
         label: t(question ? 'sync.actions.review' : 'sync.actions.details'),
         onPress: () => navigation.navigate('Sync'),
       }}
-      style={styles.banner}
     />
   );
 }
-
-const styles = StyleSheet.create({
-  banner: { marginTop: spacing.md },
-});

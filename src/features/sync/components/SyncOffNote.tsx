@@ -1,11 +1,9 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
 
 import { Banner } from '../../../components/Banner';
 import { useObservableSelector } from '../../../hooks/useObservable';
 import { useServices } from '../../../hooks/useServices';
-import { spacing } from '../../../theme';
 import { isSyncOff } from '../services/displayState';
 
 /** The App Store cannot restore credits, so without sync this device has the only record. */
@@ -13,9 +11,5 @@ export function SyncOffNote(): ReactNode {
   const { t } = useTranslation();
   const problem = useObservableSelector(useServices().sync, (status) => status.recordProblem);
   if (!isSyncOff(problem) && problem !== 'storageFull') return null;
-  return <Banner text={t('sync.creditsNote')} icon="cloud-off-outline" style={styles.note} />;
+  return <Banner text={t('sync.creditsNote')} icon="cloud-off-outline" />;
 }
-
-const styles = StyleSheet.create({
-  note: { marginTop: spacing.lg },
-});
