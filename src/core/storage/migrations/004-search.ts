@@ -17,4 +17,6 @@ export const searchMigration = [
   )`,
   // A deletion takes the tokens out of the index pages, where it would otherwise add tombstones.
   `INSERT INTO search_index (search_index, rank) VALUES ('secure-delete', 1)`,
+  // Merging 8 segments at a time, not 4, rewrites each token fewer times during an import.
+  `INSERT INTO search_index (search_index, rank) VALUES ('automerge', 8)`,
 ];
