@@ -28,6 +28,7 @@ export async function loadSampleJournal(
     return [{ ...entry, attachments }];
   }
 
+  await services.today.refresh();
   const entries = await Promise.all([...RECENT_ENTRIES, ...EARLIER_ENTRIES].map(prepareEntry));
   await saveSampleEntries(services, entries.flat());
 }
