@@ -44,6 +44,12 @@ it('extracts only entryPaths', async () => {
   expect(unzip).toHaveBeenCalledWith('/a.zip', '/output', { entries: ['a.json'] });
 });
 
+it('removes the /private prefix of outputDirectory, which fails the path traversal check', async () => {
+  await archiver.extractArchive('/a.zip', '/private/var/mobile/tmp/import', { signal });
+
+  expect(jest.mocked(unzip).mock.lastCall?.[1]).toBe('/var/mobile/tmp/import');
+});
+
 it.each([
   ['failed to read zip entry', 'ARCHIVE_DAMAGED'],
   ['failed to write extracted file', 'ARCHIVE_WRITE_FAILED'],

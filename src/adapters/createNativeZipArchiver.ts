@@ -13,6 +13,15 @@ function getExtractionErrorCode(error: unknown): ErrorCode {
 }
 
 /**
+ * The library's path traversal check compares `stringByStandardizingPath` results, and that method
+ * removes `/private` only from a path that exists. Under a device's `/private/var/.../tmp`, every
+ * entry would therefore be refused. `/var` is a symbolic link to the same directory.
+ */
+function removePrivatePrefix(path: string): string {
+  return path.replace(/^\/private\/var\//, '/var/');
+}
+
+/**
  * The library's own `signal` option rejects while the native task is still writing, which would
  * race the deletion of its output. `cancel` lets the task itself reject.
  */
@@ -53,7 +62,8 @@ export function createNativeZipArchiver(): ZipArchiver {
 
     extractArchive: (archivePath, outputDirectory, options) =>
       runNativeTask(
-        () => unzip(archivePath, outputDirectory, { entries: options.entryPaths }),
+        () =>
+          unzip(archivePath, removePrivatePrefix(outputDirectory), { entries: options.entryPaths }),
         options,
         (cause) =>
           new AppError(getExtractionErrorCode(cause), `Cannot extract ${archivePath}`, { cause }),
