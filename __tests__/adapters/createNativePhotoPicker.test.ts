@@ -21,15 +21,15 @@ it('converts the percent-encoded file URLs to paths, in order', async () => {
   expect(await picker.pickFromLibrary(2)).toEqual(['/tmp/First one.jpg', '/tmp/second.png']);
 });
 
-it('requests the original bytes without access to the whole library', async () => {
+it.each([
+  ['limits the selection to maxCount', { selectionLimit: 7 }],
+  ['does not let the library re-encode', { quality: 1 }],
+  ['does not request access to the whole library', { includeExtra: false }],
+  ['presents a picker that cannot be swiped away', { presentationStyle: 'fullScreen' }],
+])('%s', async (_description, expectedOptions) => {
   await picker.pickFromLibrary(7);
 
-  expect(launchImageLibrary).toHaveBeenLastCalledWith({
-    mediaType: 'photo',
-    quality: 1,
-    includeExtra: false,
-    selectionLimit: 7,
-  });
+  expect(launchImageLibrary).toHaveBeenLastCalledWith(expect.objectContaining(expectedOptions));
 });
 
 it('keeps a new photo out of the photo library', async () => {

@@ -1,26 +1,20 @@
-import {
-  errorCodes,
-  isErrorWithCode,
-  pick,
-  releaseSecureAccess,
-  types,
-} from '@react-native-documents/picker';
+import { errorCodes, isErrorWithCode, pick, types } from '@react-native-documents/picker';
 
 import { AppError } from '../core/errors';
 import type { DocumentPicker, PickedDocument } from '../core/platform/DocumentPicker';
+import { convertFileUriToPath } from './convertFileUriToPath';
 
 async function openZipFile(): Promise<PickedDocument> {
   // 'open' reads the file in place; 'import' would first copy a multi-gigabyte archive.
   const [{ uri, name, error }] = await pick({ mode: 'open', type: types.zip });
-  async function release(): Promise<void> {
-    await releaseSecureAccess([uri]);
-  }
-
-  if (error) {
-    await release();
-    throw new Error(error);
-  }
-  return { path: decodeURIComponent(uri.replace(/^file:\/\//, '')), name: name ?? '', release };
+  if (error) throw new Error(error);
+  return {
+    path: convertFileUriToPath(uri),
+    name: name ?? '',
+    // `releaseSecureAccess` calls a main-actor method from a background queue, which traps in the
+    // library's Swift 6 mode. iOS ends the access when the process exits.
+    release: async () => undefined,
+  };
 }
 
 export function createNativeDocumentPicker(): DocumentPicker {

@@ -7,13 +7,18 @@ import {
 
 import { AppError } from '../core/errors';
 import type { PhotoPicker } from '../core/platform/PhotoPicker';
+import { convertFileUriToPath } from './convertFileUriToPath';
 
-/**
- * At quality 1 without a maximum size the library passes the original bytes through. Its resizing
- * keeps PNG and GIF, so `MediaProcessor.encodeJpeg` has to follow anyway, and a photo is then
- * compressed only once. `includeExtra` would prompt for access to the whole photo library.
- */
-const OPTIONS: OptionsCommon = { mediaType: 'photo', quality: 1, includeExtra: false };
+const OPTIONS: OptionsCommon = {
+  mediaType: 'photo',
+  // At quality 1 without a maximum size the library does not re-encode. Its resizing keeps PNG and
+  // GIF, so `MediaProcessor.encodeJpeg` has to follow anyway.
+  quality: 1,
+  // `true` would prompt for access to the whole photo library.
+  includeExtra: false,
+  // Swiping a sheet away can invoke the library's callback twice, which aborts the app.
+  presentationStyle: 'fullScreen',
+};
 
 function getPaths({ didCancel, errorCode, errorMessage, assets }: ImagePickerResponse): string[] {
   if (didCancel) return [];
@@ -23,16 +28,13 @@ function getPaths({ didCancel, errorCode, errorMessage, assets }: ImagePickerRes
       `The image picker failed with errorCode ${errorCode}: ${errorMessage}`,
     );
   }
-  return assets.map(({ uri = '' }) => decodeURIComponent(uri.replace(/^file:\/\//, '')));
+  return assets.map(({ uri = '' }) => convertFileUriToPath(uri));
 }
 
 export function createNativePhotoPicker(): PhotoPicker {
   return {
     pickFromLibrary: async (maxCount) =>
       getPaths(await launchImageLibrary({ ...OPTIONS, selectionLimit: maxCount })),
-    takePhoto: async () =>
-      getPaths(
-        await launchCamera({ ...OPTIONS, saveToPhotos: false, presentationStyle: 'fullScreen' }),
-      ),
+    takePhoto: async () => getPaths(await launchCamera({ ...OPTIONS, saveToPhotos: false })),
   };
 }

@@ -1,0 +1,3 @@
+export function convertFileUriToPath(uri: string): string {
+  return decodeURIComponent(uri.replace(/^file:\/\//, ''));
+}
