@@ -67,7 +67,7 @@ function createStream(
       // Without the bias, the preview output pulls the format toward the screen's resolution.
       { resolutionBias: videoOutput },
       { fps: FRAME_RATE },
-      // The library has no default preference, and a 10-bit format cannot record H.264.
+      // The library has no default preference, and the exported H.264 video is 8-bit.
       { videoDynamicRange: CommonDynamicRanges.ANY_SDR },
     ],
   };
@@ -98,6 +98,10 @@ function wrapSession(session: LibrarySession, streams: CameraStream[]): CameraSe
     feeds: streams.map(({ feed }) => feed),
     status,
     async startRecording(maxDurationSec) {
+      // AVFoundation raises an uncatchable exception for an output without an active connection.
+      if (status.getValue() !== 'running') {
+        throw new AppError('CAMERA_UNAVAILABLE', `Cannot record in status ${status.getValue()}`);
+      }
       const videoOutputs = streams.map(({ videoOutput }) => videoOutput);
       for (const videoOutput of videoOutputs) {
         videoOutput.outputOrientation = orientationManager.currentOrientation ?? 'up';
@@ -127,10 +131,6 @@ async function startSession(positions: CameraPosition[]): Promise<CameraSession>
     await session.configure(
       streams.map(({ connection }) => connection),
       { allowHapticsAndSystemSoundsPlayback: true },
-    );
-    // The default is HEVC, and the codec can be set only on a connected output.
-    await Promise.all(
-      streams.map(({ videoOutput }) => videoOutput.setOutputSettings({ codec: 'h264' })),
     );
     await session.start();
     return cameraSession;
