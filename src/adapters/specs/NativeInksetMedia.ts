@@ -23,8 +23,6 @@ export interface Spec extends TurboModule {
   exportVideo(compositionJson: string, outputPath: string): Promise<void>;
   writePosterFrame(videoPath: string, outputPath: string, maxSidePx: number): Promise<void>;
   encodeJpeg(sourcePath: string, outputPath: string, maxSidePx: number): Promise<PixelSize>;
-  /** Sets the audio session category that uses the speaker and ignores the silent switch. */
-  prepareVideoPlayback(): Promise<void>;
   readonly onExportProgress: CodegenTypes.EventEmitter<ExportProgress>;
 }
 
