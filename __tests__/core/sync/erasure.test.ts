@@ -1,4 +1,5 @@
-import { eraseAllEntries } from '../../../src/core/journal/erasure';
+import { findDayRecord } from '../../../src/core/journal/dayRepository';
+import { eraseAllEntries, eraseDayHistory } from '../../../src/core/journal/erasure';
 import { exportZip, importZip } from '../../support/archive';
 import {
   addDevice,
@@ -90,6 +91,22 @@ it('keeps an entry written between the erasure and its upload', async () => {
   await syncBoth();
 
   expect(await listTexts(phone)).toEqual(['newer']);
+});
+
+it('gives an erased day its lockAt again when a later entry arrives for it', async () => {
+  const { phone, tablet, advanceTo, advanceTime, syncBoth } = await createDevicePair();
+  await writeTestEntry(tablet, 'older');
+  await syncBoth();
+  advanceTo('11:00');
+  await eraseAllEntries(phone);
+  advanceTo('12:00');
+  const { dayKey, lockAt } = await writeTestEntry(tablet, 'newer');
+  advanceTime({ days: 1 });
+  await phone.database.runTransaction((transaction) => eraseDayHistory(transaction, '2027-01-11'));
+
+  await syncBoth();
+
+  expect(await findDayRecord(phone.database, dayKey)).toMatchObject({ lockAt, entryCount: 1 });
 });
 
 it('keeps a later entry from a device whose clock is hours behind', async () => {

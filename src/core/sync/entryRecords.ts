@@ -1,27 +1,27 @@
 import { type Entry, UNLOCK_DURATION_MS } from '../../models/Entry';
 import { type PortableEntry, portableEntrySchema } from '../../models/entrySchemas';
 import type { Timestamp } from '../../models/Time';
-import { refreshDayRecord } from '../journal/dayRepository';
+import { fixDayLockAt, refreshDayRecord } from '../journal/dayRepository';
 import { MAX_CLOCK_SKEW_MS } from '../journal/entryLock';
 import { findEntry, writeEntry } from '../journal/entryRepository';
-import { listFilePaths } from '../media/attachmentFiles';
 import { getPlainText } from '../richText/textRuns';
 import type { SqlReader, Transaction } from '../storage/database';
-import { type AttachmentFiles, FILE_COLUMNS } from './attachmentStates';
 import { postponeFileDeletions } from './cloudFileDeletions';
+import {
+  listAttachments,
+  listUnsyncedFiles,
+  stageReleasedFiles,
+  updateAttachmentStates,
+} from './mergedAttachments';
 import { mergeEntries } from './mergeEntries';
+import { toRecordName } from './recordFormat';
 import { createRecordHandler, type MergedValue } from './recordHandler';
-import { NEEDS_UPLOAD } from './syncCounts';
 
 type LockState = Pick<Entry, 'state' | 'unlockedUntil'>;
 
 export function toPortableEntry(entry: Entry): PortableEntry {
   const { plainText, state, unlockedUntil, ...portableEntry } = entry;
   return portableEntry;
-}
-
-function listAttachments(entry: PortableEntry | null): PortableEntry['attachments'] {
-  return entry ? [entry, ...entry.otherVersions].flatMap((version) => version.attachments) : [];
 }
 
 /** An unlock dated in the future by a wrong clock must not displace the current one. */
@@ -57,49 +57,22 @@ async function isConsistent(reader: SqlReader, id: string, entry: PortableEntry)
   return true;
 }
 
-async function updateAttachmentStates(
-  transaction: Transaction,
-  { merged, remote }: MergedValue<PortableEntry>,
-  stored: Entry | null,
-): Promise<void> {
-  const storedIds = listAttachments(stored).map(({ id }) => id);
-  const remoteIds = listAttachments(remote).map(({ id }) => id);
-  for (const { id } of listAttachments(merged)) {
-    if (!storedIds.includes(id)) {
-      await transaction.execute('UPDATE attachment_files SET is_on_device = 0 WHERE id = ?', [id]);
-    } else if (!remoteIds.includes(id)) {
-      // The device that removed the attachment can have deleted its files from iCloud.
-      await transaction.execute(`UPDATE attachment_files SET sync_state = 'pending' WHERE id = ?`, [
-        id,
-      ]);
-    }
-  }
-}
-
-/** The entry's files that exist only on this device. */
-async function listUnsyncedFiles(reader: SqlReader, entryId: string): Promise<string[]> {
-  const attachments = await reader.query<AttachmentFiles>(
-    `SELECT ${FILE_COLUMNS} FROM attachment_files WHERE entry_id = ? AND ${NEEDS_UPLOAD}`,
-    [entryId],
+/** Delete all removes past days, and an entry written after it can still arrive for one of them. */
+async function restoreErasedDay(transaction: Transaction, entry: PortableEntry): Promise<void> {
+  const erasedDays = await transaction.query(
+    `SELECT 1 FROM day_records JOIN synced_records ON name = ?
+     WHERE day_key = ? AND lock_at IS NULL`,
+    [toRecordName({ type: 'day', id: entry.dayKey }), entry.dayKey],
   );
-  return attachments.flatMap(listFilePaths);
-}
-
-/** An open Composer can save a released attachment again, so its files stay until next launch. */
-async function stageReleasedFiles(transaction: Transaction, fileNames: string[]): Promise<void> {
-  for (const fileName of fileNames) {
-    await transaction.execute('UPDATE unreferenced_files SET is_staged = 1 WHERE local_path = ?', [
-      fileName,
-    ]);
-  }
+  if (erasedDays.length > 0) await fixDayLockAt(transaction, entry.dayKey, entry.lockAt);
 }
 
 async function writeValue(
   transaction: Transaction,
   value: MergedValue<PortableEntry>,
 ): Promise<void> {
-  const { id, merged, now } = value;
-  const stored = await findEntry(transaction, id);
+  const { id, merged, local, now } = value;
+  const stored = local && (await findEntry(transaction, id));
   const unsyncedFiles =
     stored && merged.erasedAt === null ? await listUnsyncedFiles(transaction, id) : [];
   await writeEntry(transaction, {
@@ -107,8 +80,9 @@ async function writeValue(
     ...getLockState(merged, stored, now),
     plainText: getPlainText(merged.bodyRich),
   });
-  await updateAttachmentStates(transaction, value, stored);
+  await updateAttachmentStates(transaction, value);
   await stageReleasedFiles(transaction, unsyncedFiles);
+  if (!merged.deleted && merged.isStreakEligible) await restoreErasedDay(transaction, merged);
   if (stored && stored.dayKey !== merged.dayKey) await refreshDayRecord(transaction, stored.dayKey);
   if (stored && merged.erasedAt !== null) await postponeFileDeletions(transaction, id, now);
 }

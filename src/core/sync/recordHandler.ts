@@ -8,6 +8,7 @@ import { decodePayload, encodePayload } from './recordFormat';
 export interface MergedValue<Value> {
   id: string;
   merged: Value;
+  local: Value | null;
   remote: Value;
   now: Timestamp;
 }
@@ -51,7 +52,8 @@ export function createRecordHandler<Value>(definition: RecordDefinition<Value>):
 
       const local = await readValue(transaction, id);
       const merged = local === null ? remote : mergeValues(local, remote);
-      if (!isDeepEqual(merged, local)) await writeValue(transaction, { id, merged, remote, now });
+      if (!isDeepEqual(merged, local))
+        await writeValue(transaction, { id, merged, local, remote, now });
       return isDeepEqual(merged, remote) ? 'upToDate' : 'needsUpload';
     },
   };
