@@ -20,6 +20,7 @@ export function FakeDatePicker({ dayKey, onChange, label }: DatePickerProps): Re
     <TextInput
       aria-label={label}
       value={text}
+      maxFontSizeMultiplier={1.2}
       onChangeText={handleChangeText}
       onBlur={() => setText(dayKey)}
       style={[styles.input, { color: colors.onSurface, backgroundColor: colors.surfaceVariant }]}
@@ -30,7 +31,7 @@ export function FakeDatePicker({ dayKey, onChange, label }: DatePickerProps): Re
 const styles = StyleSheet.create({
   input: {
     ...typography.body,
-    width: 128,
+    width: 136,
     minHeight: layout.touchTarget,
     borderRadius: radii.control,
     textAlign: 'center',
