@@ -1,18 +1,13 @@
 import { execFileSync } from 'node:child_process';
-import { mkdirSync, readFileSync, rmSync, statSync } from 'node:fs';
+import { readFileSync, rmSync, statSync } from 'node:fs';
+import { isDeepStrictEqual } from 'node:util';
 
 import { findForbiddenSources } from './iosBundle/findForbiddenSources';
+import { BUNDLE_PATH, OUTPUT_DIRECTORY, writeBundle } from './iosBundle/writeBundle';
+import { collectLicenses, LICENSE_LIST_PATH } from './licenses/collectLicenses';
 
-const OUTPUT_DIRECTORY = 'build/ios';
-const BUNDLE_PATH = `${OUTPUT_DIRECTORY}/main.js`;
-const SOURCE_MAP_PATH = `${BUNDLE_PATH}.map`;
 const BYTECODE_PATH = `${OUTPUT_DIRECTORY}/main.jsbundle`;
 const HERMESC_DIRECTORY = process.platform === 'darwin' ? 'osx-bin' : 'linux64-bin';
-
-/** Metro writes one section per module. */
-interface IndexSourceMap {
-  sections: { map: { sources: string[] } }[];
-}
 
 function runCommand(command: string, commandArguments: string[]): void {
   execFileSync(command, commandArguments, { stdio: 'inherit' });
@@ -27,26 +22,17 @@ function runCodegen(): void {
   ]);
 }
 
-/** Uses the options of Xcode's release build phase, which leaves minification to hermesc. */
-function bundleSources(): void {
-  runCommand('node_modules/.bin/react-native', [
-    'bundle',
-    '--entry-file=index.js',
-    '--platform=ios',
-    '--dev=false',
-    '--minify=false',
-    `--bundle-output=${BUNDLE_PATH}`,
-    `--sourcemap-output=${SOURCE_MAP_PATH}`,
-    `--assets-dest=${OUTPUT_DIRECTORY}`,
-  ]);
-}
-
-function assertProductionSources(): void {
-  const sourceMap: IndexSourceMap = JSON.parse(readFileSync(SOURCE_MAP_PATH, 'utf8'));
-  const sources = sourceMap.sections.flatMap((section) => section.map.sources);
+function assertProductionSources(sources: string[]): void {
   const forbiddenSources = findForbiddenSources(sources, process.cwd());
   if (forbiddenSources.length > 0) {
     throw new Error(`${BUNDLE_PATH} contains development files: ${forbiddenSources.join(', ')}`);
+  }
+}
+
+function assertLicenseListIsCurrent(sources: string[]): void {
+  const licenseList: unknown = JSON.parse(readFileSync(LICENSE_LIST_PATH, 'utf8'));
+  if (!isDeepStrictEqual(licenseList, collectLicenses(sources))) {
+    throw new Error(`${LICENSE_LIST_PATH} does not match ${BUNDLE_PATH}: run \`npm run licenses\``);
   }
 }
 
@@ -62,9 +48,9 @@ function compileBytecode(): void {
 }
 
 rmSync(OUTPUT_DIRECTORY, { recursive: true, force: true });
-mkdirSync(OUTPUT_DIRECTORY, { recursive: true });
+const bundleSources = writeBundle();
+assertProductionSources(bundleSources);
+assertLicenseListIsCurrent(bundleSources);
 runCodegen();
-bundleSources();
-assertProductionSources();
 compileBytecode();
 console.log(`${BYTECODE_PATH}: ${(statSync(BYTECODE_PATH).size / 1e6).toFixed(1)} MB`);

@@ -1,11 +1,8 @@
 import { writeFileSync } from 'node:fs';
 
-import { collectLicenses } from './licenses/collectLicenses';
+import { writeBundle } from './iosBundle/writeBundle';
+import { collectLicenses, LICENSE_LIST_PATH } from './licenses/collectLicenses';
 
-const OUTPUT_PATH = 'src/generated/licenses.json';
-
-const licenseList = collectLicenses(process.cwd());
-writeFileSync(OUTPUT_PATH, `${JSON.stringify(licenseList, null, 2)}\n`);
-console.log(
-  `${OUTPUT_PATH}: ${licenseList.fonts.length} fonts, ${licenseList.libraries.length} libraries`,
-);
+const { fonts, libraries } = collectLicenses(writeBundle());
+writeFileSync(LICENSE_LIST_PATH, `${JSON.stringify({ fonts, libraries }, null, 2)}\n`);
+console.log(`${LICENSE_LIST_PATH}: ${fonts.length} fonts, ${libraries.length} libraries`);

@@ -1,19 +1,18 @@
 import { readdirSync, readFileSync } from 'node:fs';
 import path from 'node:path';
 
+import packageManifest from '../../package.json';
 import type { License, LicenseList } from '../../src/models/License';
+import { type EmbeddedNotice, ICON_FONT_NOTICE, NATIVE_LIBRARY_NOTICES } from './embeddedNotices';
 
+export const LICENSE_LIST_PATH = 'src/generated/licenses.json';
+
+const FONT_DIRECTORY = 'assets/fonts';
+const TERMS_DIRECTORY = 'scripts/licenses/terms';
 const FONT_LICENSE_SUFFIX = '-OFL.txt';
 const LICENSE_FILE_PATTERN = /^licen[cs]e(\.(md|txt))?$/i;
-
-interface PackageManifest {
-  license?: string;
-  dependencies: Record<string, string>;
-}
-
-function readManifest(directory: string): PackageManifest {
-  return JSON.parse(readFileSync(path.join(directory, 'package.json'), 'utf8'));
-}
+/** Greedy, so that a file of a nested package matches that package. */
+const PACKAGE_DIRECTORY_PATTERN = /^.*node_modules\/(@[^/]+\/)?[^/]+/;
 
 /** Joins the hard-wrapped lines of each paragraph, which would wrap twice on a phone. */
 function readLicenseText(filePath: string): string {
@@ -25,31 +24,52 @@ function readLicenseText(filePath: string): string {
     .join('\n\n');
 }
 
-function collectFontLicenses(fontDirectory: string): License[] {
-  return readdirSync(fontDirectory)
+function readFontLicenses(): License[] {
+  return readdirSync(FONT_DIRECTORY)
     .filter((fileName) => fileName.endsWith(FONT_LICENSE_SUFFIX))
-    .sort()
     .map((fileName) => ({
       name: path.basename(fileName, FONT_LICENSE_SUFFIX),
       spdxId: 'OFL-1.1',
-      text: readLicenseText(path.join(fontDirectory, fileName)),
+      text: readLicenseText(path.join(FONT_DIRECTORY, fileName)),
     }));
 }
 
-function readPackageLicense(projectDirectory: string, name: string): License {
-  const directory = path.join(projectDirectory, 'node_modules', name);
-  const { license: spdxId } = readManifest(directory);
+function readEmbeddedLicense({ name, spdxId, attribution }: EmbeddedNotice): License {
+  const terms = readLicenseText(path.join(TERMS_DIRECTORY, `${spdxId}.txt`));
+  return { name, spdxId, text: `${attribution}\n\n${terms}` };
+}
+
+function readPackageLicense(directory: string): License {
+  const { name, license: spdxId }: { name: string; license?: string } = JSON.parse(
+    readFileSync(path.join(directory, 'package.json'), 'utf8'),
+  );
   if (!spdxId) throw new Error(`package ${name} has no license field`);
   const fileName = readdirSync(directory).find((entry) => LICENSE_FILE_PATTERN.test(entry));
   return { name, spdxId, text: fileName ? readLicenseText(path.join(directory, fileName)) : null };
 }
 
-/** The licenses of the fonts in assets/fonts and of the `dependencies` in package.json. */
-export function collectLicenses(projectDirectory: string): LicenseList {
+/** A direct dependency can ship native code and no JavaScript, so the bundle is not enough. */
+function listPackageDirectories(bundleSources: string[]): string[] {
+  const bundled = bundleSources.flatMap(
+    (source) => PACKAGE_DIRECTORY_PATTERN.exec(source)?.[0] ?? [],
+  );
+  const direct = Object.keys(packageManifest.dependencies).map((name) => `node_modules/${name}`);
+  return [...new Set([...bundled.sort(), ...direct])];
+}
+
+/** Sorts by name, and lists a package that is installed in several versions once. */
+function sortLicenses(licenses: License[]): License[] {
+  const licensesByName = new Map(licenses.map((license) => [license.name, license]));
+  return [...licensesByName.values()].sort((a, b) => a.name.localeCompare(b.name, 'en'));
+}
+
+/** The licenses of everything in the iOS app. `bundleSources` are the bundle's file paths. */
+export function collectLicenses(bundleSources: string[]): LicenseList {
   return {
-    fonts: collectFontLicenses(path.join(projectDirectory, 'assets/fonts')),
-    libraries: Object.keys(readManifest(projectDirectory).dependencies)
-      .sort()
-      .map((name) => readPackageLicense(projectDirectory, name)),
+    fonts: sortLicenses([...readFontLicenses(), readEmbeddedLicense(ICON_FONT_NOTICE)]),
+    libraries: sortLicenses([
+      ...listPackageDirectories(bundleSources).map(readPackageLicense),
+      ...NATIVE_LIBRARY_NOTICES.map(readEmbeddedLicense),
+    ]),
   };
 }
