@@ -1,5 +1,6 @@
 import { act, fireEvent, render, screen, waitFor } from '@testing-library/react-native';
 import type { Duration } from 'date-fns';
+import { Animated } from 'react-native';
 
 import { createFakeViews } from '../../dev/createFakeViews';
 import { createFakeViewCapture } from '../../dev/fakeViewCapture';
@@ -9,6 +10,12 @@ import type { AppLifecycleState } from '../../src/core/platform/AppLifecycle';
 import type { Services } from '../../src/core/services';
 import { flushPromises, registerCleanup } from './cleanup';
 import { createTestDevice, createTestServices, type TestOptions } from './testServices';
+
+// A dialog's opening animation would otherwise update it on real timers, outside `act`.
+const { timing } = Animated;
+jest
+  .spyOn(Animated, 'timing')
+  .mockImplementation((value, config) => timing(value, { ...config, duration: 0 }));
 
 interface RenderOptions extends TestOptions {
   /** Prepares the journal before the app launches. */
