@@ -1,3 +1,6 @@
+import type { NodeDevice } from '../../../dev/node/createNodeDevice';
+import { findDayRecord } from '../../../src/core/journal/dayRepository';
+import { eraseAllEntries } from '../../../src/core/journal/erasure';
 import { getLockTimeSettings } from '../../../src/core/journal/lockTimeService';
 import { flushPromises } from '../../support/cleanup';
 import { createTestServices, startTestServices, writeTestEntry } from '../../support/testServices';
@@ -35,14 +38,53 @@ describe("a day's lockAt", () => {
     await expect(entries.createDraft()).rejects.toMatchObject({ code: 'DAY_CLOSED' });
   });
 
+  it('survives Delete all entries', async () => {
+    const services = await createTestServices();
+    await writeTestEntry(services, 'text');
+    await eraseAllEntries(services);
+
+    services.clock.setTimeZone('America/New_York');
+
+    expect((await readToday(services)).lockAt).toBe(Date.parse('2027-01-10T20:00:00Z'));
+  });
+
   it('is persisted on a later tick when the first attempt fails', async () => {
-    const { clock, device, today } = await startTestServices();
+    const { clock, database, device } = await startTestServices();
     device.sqlite.setFailurePattern(/INSERT INTO day_records/);
     clock.advanceTo('2027-01-10T20:00:00Z');
     await flushPromises();
     device.sqlite.setFailurePattern(null);
 
     clock.advanceTime({ seconds: 1 });
+    await flushPromises();
+
+    expect(await findDayRecord(database, '2027-01-10')).toMatchObject({
+      lockAt: Date.parse('2027-01-10T20:00:00Z'),
+    });
+  });
+});
+
+describe('on a full disk', () => {
+  function fillDisk({ sqlite }: NodeDevice) {
+    sqlite.setFailurePattern(/^(INSERT|UPDATE|REPLACE|DELETE)/, 'database or disk is full');
+  }
+
+  it('the journal opens although a lock is waiting to be persisted', async () => {
+    const services = await createTestServices();
+    await writeTestEntry(services, 'text');
+    services.clock.advanceTo('2027-01-10T21:00:00Z');
+    fillDisk(services.device);
+
+    const { today } = await createTestServices({ device: services.device });
+
+    expect(today.getValue().isClosed).toBe(true);
+  });
+
+  it('today closes on time', async () => {
+    const { clock, device, today } = await startTestServices();
+    fillDisk(device);
+
+    clock.advanceTo('2027-01-10T20:00:00Z');
     await flushPromises();
 
     expect(today.getValue().isClosed).toBe(true);

@@ -2,9 +2,10 @@ import type { Timestamp } from '../../models/Time';
 import type { Database } from '../storage/database';
 import type { TimeService } from '../time/timeService';
 import { combineSubscriptions, type Unsubscribe } from '../util/emitter';
+import { isDeepEqual } from '../util/isDeepEqual';
 import { createObservable, type Observable } from '../util/observable';
 import { getNextLockAt, lockExpiredEntries } from './entryRepository';
-import { resolveToday, type Today } from './today';
+import { readToday, resolveToday, type Today } from './today';
 
 /** Publishes today, and persists locks as their times pass. */
 export interface DayMonitor extends Observable<Today> {
@@ -25,24 +26,31 @@ export async function createDayMonitor(database: Database, time: TimeService): P
     });
   }
 
-  const { getValue, setValue, subscribe } = createObservable(await persistLocks());
-
-  async function refresh(): Promise<void> {
-    const today = await persistLocks();
-    if (JSON.stringify(today) !== JSON.stringify(getValue())) setValue(today);
-  }
-
-  function refreshOrRetry(): void {
-    refresh().catch(() => {
+  /** Falls back to a read, so that the journal opens and today closes on a full disk. */
+  function loadToday(): Promise<Today> {
+    return persistLocks().catch(() => {
       // Every tick retries. The lock holds meanwhile, because each write checks the time itself.
       nextRefreshAt = -Infinity;
+      return readToday(database, time);
     });
+  }
+
+  const { getValue, setValue, subscribe } = createObservable(await loadToday());
+
+  async function refresh(): Promise<void> {
+    const today = await loadToday();
+    if (!isDeepEqual(today, getValue())) setValue(today);
+  }
+
+  function refreshInBackground(): void {
+    // After a rejection `nextRefreshAt` has passed, so the next tick retries.
+    Promise.allSettled([refresh()]);
   }
 
   function handleTick(): void {
     const { dayKey, timeZone } = getValue();
     const hasDayChanged = dayKey !== time.getTodayKey() || timeZone !== time.getTimeZone();
-    if (hasDayChanged || time.getNow() >= nextRefreshAt) refreshOrRetry();
+    if (hasDayChanged || time.getNow() >= nextRefreshAt) refreshInBackground();
   }
 
   return {
@@ -52,7 +60,7 @@ export async function createDayMonitor(database: Database, time: TimeService): P
     start: () =>
       combineSubscriptions(
         time.subscribe(handleTick),
-        database.subscribe(['entries', 'lockTime'], refreshOrRetry),
+        database.subscribe(['entries', 'lockTime'], refreshInBackground),
       ),
   };
 }

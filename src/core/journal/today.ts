@@ -28,23 +28,27 @@ export async function getDayLockAt(
   return computeLockAt(dayKey, lockTimeMinutes, timeZone);
 }
 
-/** Describes today, and fixes its lockAt once it is closed so that it can never reopen. */
-export async function resolveToday(transaction: Transaction, time: TimeService): Promise<Today> {
+export async function readToday(reader: SqlReader, time: TimeService): Promise<Today> {
   const dayKey = time.getTodayKey();
   const timeZone = time.getTimeZone();
-  const lockAt = await getDayLockAt(transaction, dayKey, timeZone);
+  const lockAt = await getDayLockAt(reader, dayKey, timeZone);
   const now = time.getNow();
-  const isClosed = now >= lockAt;
-  // Before onboarding there is no lock time, and the default one must not close the day.
-  if (isClosed && (await readJournalValue(transaction, 'lockTime'))) {
-    await fixDayLockAt(transaction, dayKey, lockAt);
-  }
   return {
     dayKey,
     startsAt: resolveWallClock(dayKey, 0, timeZone),
     lockAt,
-    isClosed,
+    isClosed: now >= lockAt,
     timeZone,
     utcOffsetMinutes: getUtcOffsetMinutes(now, timeZone),
   };
+}
+
+/** Reads today, and fixes its lockAt once it is closed so that it can never reopen. */
+export async function resolveToday(transaction: Transaction, time: TimeService): Promise<Today> {
+  const today = await readToday(transaction, time);
+  // Before onboarding there is no lock time, and the default one must not close the day.
+  if (today.isClosed && (await readJournalValue(transaction, 'lockTime'))) {
+    await fixDayLockAt(transaction, today.dayKey, today.lockAt);
+  }
+  return today;
 }
