@@ -2,6 +2,7 @@ import { correctClock } from '../../../src/core/journal/correctClock';
 import { findEntry } from '../../../src/core/journal/entryRepository';
 import { getLockTimeSettings } from '../../../src/core/journal/lockTimeService';
 import { getCurrentStreak } from '../../../src/core/journal/streakRepository';
+import { createDevicePair } from '../../support/syncDevices';
 import { createTestServices, seedEntry, writeTestEntry } from '../../support/testServices';
 
 const TRUE_TIME = '2027-01-10T15:00:00Z';
@@ -51,6 +52,20 @@ it('moves a pending lock time to the true tomorrow', async () => {
   const { database } = await recoverFromWrongYear();
 
   expect(await getLockTimeSettings(database, '2027-01-11')).toMatchObject({
+    lockTimeMinutes: 1380,
+  });
+});
+
+it('moves a pending lock time that was already synced on every device', async () => {
+  const { phone, tablet, syncBoth } = await createDevicePair();
+  phone.clock.setDeviceTime('2028-01-10T10:00:00Z');
+  await phone.lockTime.changeLockTime(1380);
+  await syncBoth();
+
+  phone.clock.setDeviceTime('2027-01-10T10:00:00Z');
+  await syncBoth();
+
+  expect(await getLockTimeSettings(tablet.database, '2027-01-11')).toMatchObject({
     lockTimeMinutes: 1380,
   });
 });

@@ -1,3 +1,5 @@
+import { correctClock } from '../../../src/core/journal/correctClock';
+import { findDayRecord } from '../../../src/core/journal/dayRepository';
 import { createEditSession } from '../../../src/core/journal/editSession';
 import { listDayEntries } from '../../../src/core/journal/entryRepository';
 import { eraseAllEntries } from '../../../src/core/journal/erasure';
@@ -37,13 +39,61 @@ it('saves when the app turns inactive', async () => {
   expect(await listEntries()).toMatchObject([{ plainText: 'abc' }]);
 });
 
-it('saves and locks a first word typed in the last second', async () => {
-  const { session, advanceTime, listEntries } = await startSession({ now: '2027-01-10T19:59:59Z' });
-  session.setBody(createBody('word'));
+it('keeps "abc" when the app enters the background 100 ms later and is terminated', async () => {
+  const { session, device, advanceTime, stop } = await startSession();
+  session.setBody(createBody('abc'));
+  await advanceTime(100);
+  device.appLifecycle.setValue('background');
+  await flushPromises();
+  stop();
 
-  await advanceTime({ seconds: 1 });
+  const { database } = await startTestServices({ device });
 
-  expect(await listEntries()).toMatchObject([{ plainText: 'word', state: 'locked' }]);
+  expect(await listDayEntries(database, '2027-01-10')).toMatchObject([{ plainText: 'abc' }]);
+});
+
+describe('a first word typed at 19:59:59', () => {
+  async function typeAndReachLock() {
+    const context = await startSession({ now: '2027-01-10T19:59:59Z' });
+    context.session.setBody(createBody('word'));
+    await context.advanceTime({ seconds: 1 });
+    return context;
+  }
+
+  it('is saved and locked', async () => {
+    const { listEntries } = await typeAndReachLock();
+
+    expect(await listEntries()).toMatchObject([{ plainText: 'word', state: 'locked' }]);
+  });
+
+  it('qualifies the day', async () => {
+    const { database } = await typeAndReachLock();
+
+    expect(await findDayRecord(database, '2027-01-10')).toMatchObject({ qualifies: true });
+  });
+});
+
+describe('a keystroke that awaits autosave when a wrong year is corrected', () => {
+  async function typeAndCorrectClock() {
+    const { services, session, clock, database } = await startSession({
+      now: '2028-01-10T15:00:00Z',
+    });
+    session.setBody(createBody('word'));
+    clock.setDeviceTime('2027-01-10T15:00:00Z');
+    await correctClock(services, clock.getDeviceTime());
+    await flushPromises();
+    return listDayEntries(database, '2028-01-10');
+  }
+
+  it('is saved', async () => {
+    expect(await typeAndCorrectClock()).toMatchObject([{ plainText: 'word' }]);
+  });
+
+  it('is locked and outside the streak', async () => {
+    expect(await typeAndCorrectClock()).toMatchObject([
+      { state: 'locked', isStreakEligible: false },
+    ]);
+  });
 });
 
 it('refuses a keystroke after the lock', async () => {

@@ -3,9 +3,9 @@ import type { Database, Transaction } from '../storage/database';
 import { readJournalValue } from '../storage/journalValues';
 import { addDaysToKey, toDayKey } from '../time/dayKey';
 import type { TimeService } from '../time/timeService';
-import { MAX_CLOCK_SKEW_MS } from './entryLock';
+import { lockFutureEntry, MAX_CLOCK_SKEW_MS } from './entryLock';
 import { lockExpiredEntries, queryEntries, saveLocalEntry } from './entryRepository';
-import { saveLockTimeSettings } from './lockTimeService';
+import { getNextChangedAt, saveLockTimeSettings } from './lockTimeService';
 
 async function lockFutureEntries(transaction: Transaction, now: Timestamp): Promise<void> {
   const entries = await queryEntries(
@@ -14,7 +14,7 @@ async function lockFutureEntries(transaction: Transaction, now: Timestamp): Prom
     [addDaysToKey(toDayKey(now, 0), -1), now + MAX_CLOCK_SKEW_MS],
   );
   for (const entry of entries) {
-    await saveLocalEntry(transaction, { ...entry, state: 'locked', isStreakEligible: false });
+    await saveLocalEntry(transaction, lockFutureEntry(entry));
   }
 }
 
@@ -25,7 +25,7 @@ async function rescheduleLockTime(transaction: Transaction, time: TimeService): 
     await saveLockTimeSettings(transaction, {
       ...settings,
       pendingDayKey: tomorrowKey,
-      changedAt: time.getNow(),
+      changedAt: getNextChangedAt(settings, time.getNow()),
     });
   }
 }

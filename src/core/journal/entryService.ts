@@ -12,7 +12,7 @@ import type { Database, SqlReader, Transaction } from '../storage/database';
 import type { TimeService } from '../time/timeService';
 import { fixDayLockAt } from './dayRepository';
 import { assertContentLimits, isContentEmpty, isSameContent } from './entryContent';
-import { authorizeEdit } from './entryLock';
+import { authorizeEdit, isFutureDated, lockFutureEntry } from './entryLock';
 import { findEntry, getVisibleEntry, listDayEntries, saveLocalEntry } from './entryRepository';
 import { createDeletedEntry, createEditedEntry, isSameVersion } from './entryVersions';
 import { getNextAddedAt } from './erasure';
@@ -86,15 +86,17 @@ export function createEntryService(options: EntryServiceOptions): EntryService {
     baseEntry: Entry,
     tombstone: Entry | null,
   ): Promise<Entry> {
-    const earliestAddedAt = Math.max(time.getNow(), (tombstone?.erasedAt ?? 0) + 1);
+    const now = time.getNow();
+    const earliestAddedAt = Math.max(now, (tombstone?.erasedAt ?? 0) + 1);
     await fixDayLockAt(transaction, baseEntry.dayKey, baseEntry.lockAt);
-    return {
+    const entry: Entry = {
       ...baseEntry,
       ...EMPTY_CONTENT,
       otherVersions: [],
       state: baseEntry.state === 'draft' ? 'open' : baseEntry.state,
       addedAt: await getNextAddedAt(transaction, earliestAddedAt),
     };
+    return isFutureDated(entry.createdAt, now) ? lockFutureEntry(entry) : entry;
   }
 
   function saveContent(baseEntry: Entry, content: EntryContent, startedAt = time.getNow()) {

@@ -1,5 +1,5 @@
 import { DEFAULT_LOCK_TIME_MINUTES, type LockTimeSettings } from '../../models/Settings';
-import type { DayKey } from '../../models/Time';
+import type { DayKey, Timestamp } from '../../models/Time';
 import { AppError } from '../errors';
 import type { Database, SqlReader, Transaction } from '../storage/database';
 import { readJournalValue, writeJournalValue } from '../storage/journalValues';
@@ -8,7 +8,7 @@ import { addDaysToKey } from '../time/dayKey';
 import type { TimeService } from '../time/timeService';
 import { MINUTES_PER_DAY } from '../time/wallClock';
 
-const DEFAULT_SETTINGS: LockTimeSettings = {
+const DEFAULT_LOCK_TIME_SETTINGS: LockTimeSettings = {
   lockTimeMinutes: DEFAULT_LOCK_TIME_MINUTES,
   pendingLockTimeMinutes: null,
   pendingDayKey: null,
@@ -27,13 +27,18 @@ export async function getLockTimeSettings(
   reader: SqlReader,
   dayKey: DayKey,
 ): Promise<LockTimeSettings> {
-  const settings = (await readJournalValue(reader, 'lockTime')) ?? DEFAULT_SETTINGS;
+  const settings = (await readJournalValue(reader, 'lockTime')) ?? DEFAULT_LOCK_TIME_SETTINGS;
   const { pendingLockTimeMinutes, pendingDayKey, changedAt } = settings;
   const isDue =
     pendingLockTimeMinutes !== null && pendingDayKey !== null && pendingDayKey <= dayKey;
   return isDue
-    ? { ...DEFAULT_SETTINGS, lockTimeMinutes: pendingLockTimeMinutes, changedAt }
+    ? { ...DEFAULT_LOCK_TIME_SETTINGS, lockTimeMinutes: pendingLockTimeMinutes, changedAt }
     : settings;
+}
+
+/** Later than the settings that it replaces, even when a wrong clock stamped those. */
+export function getNextChangedAt({ changedAt }: LockTimeSettings, now: Timestamp): Timestamp {
+  return Math.max(now, (changedAt ?? 0) + 1);
 }
 
 export async function saveLockTimeSettings(
@@ -59,7 +64,7 @@ export function createLockTimeService(database: Database, time: TimeService): Lo
       database.runTransaction(async (transaction) => {
         assertLockTime(lockTimeMinutes);
         if (await readJournalValue(transaction, 'lockTime')) return;
-        await saveLockTimeSettings(transaction, { ...DEFAULT_SETTINGS, lockTimeMinutes });
+        await saveLockTimeSettings(transaction, { ...DEFAULT_LOCK_TIME_SETTINGS, lockTimeMinutes });
       }),
 
     changeLockTime: (lockTimeMinutes) =>
@@ -72,7 +77,7 @@ export function createLockTimeService(database: Database, time: TimeService): Lo
           lockTimeMinutes: settings.lockTimeMinutes,
           pendingLockTimeMinutes: isPending ? lockTimeMinutes : null,
           pendingDayKey: isPending ? addDaysToKey(todayKey, 1) : null,
-          changedAt: Math.max(time.getNow(), (settings.changedAt ?? 0) + 1),
+          changedAt: getNextChangedAt(settings, time.getNow()),
         });
       }),
   };
