@@ -1,9 +1,11 @@
 import type { NodeDevice } from '../../../dev/node/createNodeDevice';
 import { listDayEntries } from '../../../src/core/journal/entryRepository';
 import { eraseAllEntries } from '../../../src/core/journal/erasure';
+import { listFileNames } from '../../support/archive';
 import { listSavedAttachments, listWorkingFiles } from '../../support/camera';
 import { flushPromises } from '../../support/cleanup';
 import { startCapture } from '../../support/squopeCapture';
+import { addDevice, syncDevices } from '../../support/syncDevices';
 import { createBody, startTestServices } from '../../support/testServices';
 
 /** The system terminates the app, purges its temporary files, and the user opens it a day later. */
@@ -89,4 +91,19 @@ it('brings nothing back after Delete all entries', async () => {
   await eraseAllEntries(test);
 
   expect(await listSavedAttachments(await relaunch(test))).toEqual([]);
+});
+
+it('brings nothing back into an entry that another device erased', async () => {
+  const test = await startCapture();
+  test.session.setBody(createBody('At the ridge'));
+  await test.session.save();
+  await test.recordFor(9);
+  const tablet = await addDevice(test);
+  await syncDevices(test, tablet);
+  await eraseAllEntries(tablet);
+  await syncDevices(tablet, test);
+
+  await relaunch(test);
+
+  expect(await listFileNames(test, test.device.fileStore.mediaDirectory)).toEqual([]);
 });

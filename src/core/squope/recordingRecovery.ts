@@ -1,8 +1,10 @@
+import type { Entry } from '../../models/Entry';
 import type { CoreServices } from '../coreServices';
 import { type ErrorCode, getErrorCode } from '../errors';
-import { getContent } from '../journal/entryContent';
+import { getContent, listAllAttachments } from '../journal/entryContent';
 import { createNotFoundError, findEntry } from '../journal/entryRepository';
 import type { EntryService } from '../journal/entryService';
+import type { SqlReader } from '../storage/database';
 import type { Unsubscribe } from '../util/emitter';
 import { createTaskQueue } from '../util/taskQueue';
 import { exportSquope } from './exportSquope';
@@ -10,6 +12,7 @@ import {
   deletePendingRecording,
   listClipPaths,
   listPendingRecordingIds,
+  type PendingRecording,
   readPendingRecording,
 } from './pendingRecordings';
 import { storeVideo } from './storeVideo';
@@ -26,16 +29,23 @@ const PERMANENT_ERROR_CODES: ErrorCode[] = [
   'ENTRY_LOCKED',
 ];
 
+async function getTargetEntry(reader: SqlReader, recording: PendingRecording): Promise<Entry> {
+  const entry = (await findEntry(reader, recording.entryId)) ?? recording.draft;
+  if (entry === null || entry.erasedAt !== null) throw createNotFoundError(recording.entryId);
+  return entry;
+}
+
 async function attachRecording(services: RecoveryServices, id: string): Promise<void> {
   const { fileStore } = services.dependencies;
   const recording = await readPendingRecording(fileStore, id);
+  // The attachment takes the recording's id, so one that was already saved is recognized.
+  const savedAttachments = listAllAttachments(await getTargetEntry(services.database, recording));
+  if (savedAttachments.some((attachment) => attachment.id === id)) return;
+
   const video = await exportSquope(services, listClipPaths(fileStore, recording));
   const media = await storeVideo(services, video.path, video);
-
-  const entry = (await findEntry(services.database, recording.entryId)) ?? recording.draft;
-  if (entry === null) throw createNotFoundError(recording.entryId);
-  // The attachment takes the recording's id, so one that was already saved is recognized.
-  if (entry.attachments.some((attachment) => attachment.id === id)) return;
+  // Read again, because the entry can change during the export.
+  const entry = await getTargetEntry(services.database, recording);
   const attachments = [...entry.attachments, { ...media, id, entryId: entry.id }];
   const content = { ...getContent(entry), attachments };
   await services.entries.saveContent(entry, content, recording.startedAt);
