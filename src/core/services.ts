@@ -6,6 +6,7 @@ import { createPurchaseService, type PurchaseService } from './billing/purchaseS
 import { deleteCardFile } from './cards/createCardSharer';
 import { type CoreServices, createCoreServices } from './coreServices';
 import { createEntryService, type EntryService } from './journal/entryService';
+import { purgeErasedData } from './journal/erasure';
 import type { Dependencies } from './platform/Dependencies';
 import { createReminderService, type ReminderService } from './reminders/reminderService';
 import { startRecordingRecovery } from './squope/recordingRecovery';
@@ -49,8 +50,8 @@ export async function openServices(
 }
 
 export function startServices(services: Services): Unsubscribe {
-  // A card is left behind when the app is terminated mid-share. The next launch retries a failure.
-  Promise.allSettled([deleteCardFile(services.dependencies.fileStore)]);
+  // Finishes what a termination interrupted. The next launch retries a failure.
+  Promise.allSettled([deleteCardFile(services.dependencies.fileStore), purgeErasedData(services)]);
   const { time, today, media, appLock, archive, purchases, reminders, sync } = services;
   return combineSubscriptions(
     ...[time, today, media, appLock, archive, purchases, reminders, sync].map((service) =>

@@ -3,12 +3,15 @@ import { tmpdir } from 'node:os';
 import path from 'node:path';
 
 import { eraseAllEntries } from '../../../src/core/journal/erasure';
+import { INDEX_BATCH_SIZE } from '../../../src/core/search/searchIndex';
+import { startServices } from '../../../src/core/services';
 import type { Attachment } from '../../../src/models/Attachment';
-import { registerCleanup } from '../../support/cleanup';
+import { flushPromises, registerCleanup } from '../../support/cleanup';
 import {
   createContent,
   createTestServices,
   seedEntry,
+  startTestServices,
   writeTestEntry,
 } from '../../support/testServices';
 
@@ -73,6 +76,42 @@ it.each(Object.keys(writeSecret))(
     expect(services.findLeakingFiles()).toEqual([]);
   },
 );
+
+/** Enough entries for the search index to take them, in one import batch. */
+function seedIndexedSecrets(services: Pick<Services, 'database'>) {
+  return Promise.all(
+    Array.from({ length: INDEX_BATCH_SIZE }, () =>
+      seedEntry(services, '2027-01-05T09:00Z', `f${SECRET_SUFFIX}`, { importBatchId: 'batch' }),
+    ),
+  );
+}
+
+it('leaves no text after the next launch when the purge was interrupted', async () => {
+  const services = await createServicesOnDisk();
+  const { device } = services;
+  device.cloud.updateState({ accountStatus: 'noAccount' });
+  await seedIndexedSecrets(services);
+  device.sqlite.setFailurePattern(/delete-all/);
+  await expect(eraseAllEntries(services)).rejects.toMatchObject({ code: 'DATABASE_FAILED' });
+  device.sqlite.setFailurePattern(null);
+
+  await startTestServices({ device });
+
+  expect(services.findLeakingFiles()).toEqual([]);
+});
+
+it('does not rewrite the database at a launch after a completed purge', async () => {
+  const services = await createServicesOnDisk();
+  services.device.cloud.updateState({ accountStatus: 'noAccount' });
+  await writeTestEntry(services, 'text');
+  await eraseAllEntries(services);
+  const purgeDeletedData = jest.spyOn(services.database, 'purgeDeletedData');
+
+  registerCleanup(startServices(services));
+  await flushPromises();
+
+  expect(purgeDeletedData).not.toHaveBeenCalled();
+});
 
 it('leaves no attachment or thumbnail in the media directory', async () => {
   const services = await createServicesOnDisk();

@@ -6,6 +6,7 @@ import type { SqlValue } from '../platform/SqlConnection';
 import { updateSearchIndex } from '../search/searchIndex';
 import type { SqlReader, Transaction } from '../storage/database';
 import { markPending } from '../storage/pendingChanges';
+import { requestPurge } from '../storage/purgeRequests';
 import { refreshDayRecord } from './dayRepository';
 import { type EntryRow, parseEntryRow, toEntryRow } from './entryRow';
 
@@ -59,6 +60,7 @@ export async function writeEntry(transaction: Transaction, entry: Entry): Promis
   await updateAttachmentFiles(transaction, entry);
   await updateSearchIndex(transaction, entry);
   await refreshDayRecord(transaction, entry.dayKey);
+  if (entry.erasedAt !== null) await requestPurge(transaction);
   transaction.notifyChange('entries');
 }
 

@@ -7,6 +7,7 @@ import { deleteAllPendingRecordings } from '../squope/pendingRecordings';
 import type { Database, SqlReader, Transaction } from '../storage/database';
 import { readJournalValue, writeJournalValue } from '../storage/journalValues';
 import { markPending } from '../storage/pendingChanges';
+import { runRequestedPurge } from '../storage/purgeRequests';
 import type { TimeService } from '../time/timeService';
 import { queryEntries, saveLocalEntry } from './entryRepository';
 import { createErasedEntry } from './entryVersions';
@@ -55,11 +56,13 @@ export async function eraseDayHistory(transaction: Transaction, todayKey: DayKey
   transaction.notifyChange('entries');
 }
 
-/** Removes what erased entries left in the search index, the media directory and the log. */
-export async function purgeErasedData({ database, media }: ErasureServices): Promise<void> {
-  await database.runTransaction(purgeSearchIndex);
-  await media.deleteReleasedFiles();
-  await database.purgeDeletedData();
+/** Removes what erased entries left, if anything, in the search index, the media and the log. */
+export function purgeErasedData({ database, media }: ErasureServices): Promise<void> {
+  return runRequestedPurge(database, async () => {
+    await database.runTransaction(purgeSearchIndex);
+    await media.deleteReleasedFiles();
+    await database.purgeDeletedData();
+  });
 }
 
 /** "Delete all entries", the one exception to the lock. */

@@ -70,6 +70,9 @@ export const journalMigration = [
 
   `CREATE TABLE journal_values (key TEXT PRIMARY KEY, value TEXT NOT NULL) STRICT, WITHOUT ROWID`,
 
+  // Holds a row while the file can still contain erased text.
+  `CREATE TABLE purge_requests (sequence INTEGER PRIMARY KEY AUTOINCREMENT) STRICT`,
+
   // AUTOINCREMENT never reuses a sequence, so an upload can tell that a record changed again.
   `CREATE TABLE pending_changes (
     sequence INTEGER PRIMARY KEY AUTOINCREMENT,
