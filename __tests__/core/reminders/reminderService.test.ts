@@ -31,7 +31,7 @@ async function startWithReminders(options?: TestOptions, offsetMinutes = 60) {
   };
 }
 
-it('schedules one reminder a day for 30 days, so that they continue while the app is closed', async () => {
+it('schedules one reminder a day for 30 days', async () => {
   const times = await (await startWithReminders()).getScheduledTimes();
 
   expect(times).toHaveLength(30);
@@ -40,6 +40,18 @@ it('schedules one reminder a day for 30 days, so that they continue while the ap
     '2027-01-14T19:00',
     '2027-02-08T19:00',
   ]);
+});
+
+it('delivers five reminders to an app that stays unopened for five days', async () => {
+  const { clock, notifications, stop } = await startWithReminders();
+  stop();
+
+  clock.advanceTime({ days: 5 });
+
+  const dueReminders = notifications.scheduled
+    .getValue()
+    .filter(({ at }) => at <= clock.getDeviceTime());
+  expect(dueReminders).toHaveLength(5);
 });
 
 it('uses fixed text without journal content', async () => {
