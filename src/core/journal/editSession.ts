@@ -6,7 +6,7 @@ import type { CancelTimer } from '../platform/Clock';
 import type { Dependencies } from '../platform/Dependencies';
 import type { TimeService } from '../time/timeService';
 import { combineSubscriptions, type Unsubscribe } from '../util/emitter';
-import { createObservable, type Observable } from '../util/observable';
+import { createObservableState, type Observable } from '../util/observable';
 import { createTaskQueue } from '../util/taskQueue';
 import { assertContentLimits, getContent, isContentEmpty } from './entryContent';
 import { createLockedError, isEntryEditable } from './entryLock';
@@ -53,7 +53,7 @@ export function createEditSession(
   { entries, time, dependencies: { clock, appLifecycle } }: EditSessionServices,
   initialEntry: Entry,
 ): EditSession {
-  const { getValue, setValue, subscribe } = createObservable<EditSessionState>({
+  const { getValue, updateState, subscribe } = createObservableState<EditSessionState>({
     entry: initialEntry,
     content: getContent(initialEntry),
     hasUnsavedChanges: false,
@@ -64,10 +64,6 @@ export function createEditSession(
   let lastEditStartedAt = time.getNow();
   let cancelAutosave: CancelTimer | null = null;
   let isStopped = false;
-
-  function updateState(changes: Partial<EditSessionState>): void {
-    setValue({ ...getValue(), ...changes });
-  }
 
   function scheduleAutosave(): void {
     if (!isStopped) cancelAutosave ??= clock.startTimer(save, AUTOSAVE_INTERVAL_MS);

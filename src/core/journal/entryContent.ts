@@ -8,6 +8,7 @@ import {
 import { MAX_PLACE_NAME_LENGTH } from '../../models/Location';
 import { AppError, type ErrorCode } from '../errors';
 import { countCharacters, getPlainText } from '../richText/textRuns';
+import { isDeepEqual } from '../util/isDeepEqual';
 
 export function getContent({ bodyRich, attachments, location }: EntryContent): EntryContent {
   return { bodyRich, attachments, location };
@@ -22,7 +23,7 @@ export function isContentEmpty(content: EntryContent): boolean {
 }
 
 export function isSameContent(first: EntryContent, second: EntryContent): boolean {
-  return JSON.stringify(getContent(first)) === JSON.stringify(getContent(second));
+  return isDeepEqual(getContent(first), getContent(second));
 }
 
 function assertAtMost(code: ErrorCode, name: string, count: number, maxCount: number): void {
@@ -40,7 +41,9 @@ export function assertContentLimits({ bodyRich, attachments, location }: EntryCo
 }
 
 /** The attachments of every version of `entry`, each once. */
-export function listAllAttachments(entry: Entry): Attachment[] {
+export function listAllAttachments(
+  entry: Pick<Entry, 'attachments' | 'otherVersions'>,
+): Attachment[] {
   const attachments = [entry, ...entry.otherVersions].flatMap((version) => version.attachments);
   return [...new Map(attachments.map((attachment) => [attachment.id, attachment])).values()];
 }

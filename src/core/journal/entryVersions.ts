@@ -9,6 +9,8 @@ import { getContent } from './entryContent';
 
 export type VersionStamp = Pick<EntryVersion, 'updatedAt' | 'deviceId'>;
 
+export type VersionVector = EntryVersion['versionVector'];
+
 export function getVersion(version: EntryVersion): EntryVersion {
   const { updatedAt, deviceId, versionVector, deleted } = version;
   return { ...getContent(version), updatedAt, deviceId, versionVector, deleted };
@@ -19,21 +21,27 @@ export function isSameVersion(first: VersionStamp, second: VersionStamp): boolea
 }
 
 /** Returns `entry` with `version` as its winning version. */
-export function applyVersion(entry: Entry, version: EntryVersion): Entry {
+function applyVersion(entry: Entry, version: EntryVersion): Entry {
   return { ...entry, ...getVersion(version), plainText: getPlainText(version.bodyRich) };
 }
 
-function extendVersionVector(
-  parents: EntryVersion[],
-  stamp: VersionStamp,
-): EntryVersion['versionVector'] {
-  const versionVector = { [stamp.deviceId]: stamp.updatedAt };
-  for (const parent of parents) {
-    for (const [deviceId, updatedAt] of Object.entries(parent.versionVector)) {
-      versionVector[deviceId] = Math.max(versionVector[deviceId] ?? updatedAt, updatedAt);
-    }
+export function toVersionVector({ deviceId, updatedAt }: VersionStamp): VersionVector {
+  return { [deviceId]: updatedAt };
+}
+
+export function joinVersionVectors(vectors: VersionVector[]): VersionVector {
+  const joinedVector: VersionVector = {};
+  for (const [deviceId, updatedAt] of vectors.flatMap((vector) => Object.entries(vector))) {
+    joinedVector[deviceId] = Math.max(joinedVector[deviceId] ?? updatedAt, updatedAt);
   }
-  return versionVector;
+  return joinedVector;
+}
+
+function extendVersionVector(parents: EntryVersion[], stamp: VersionStamp): VersionVector {
+  return joinVersionVectors([
+    toVersionVector(stamp),
+    ...parents.map((parent) => parent.versionVector),
+  ]);
 }
 
 /**

@@ -14,6 +14,10 @@ export function createTemporaryPath(fileStore: FileStore, extension: string): st
   return `${fileStore.temporaryDirectory}/${createUuid()}.${extension}`;
 }
 
+export function getFileExtension(path: string): string {
+  return path.slice(path.lastIndexOf('.') + 1);
+}
+
 /** Never rejects: the system purges a temporary file that could not be deleted. */
 export async function deleteTemporaryFiles(fileStore: FileStore, paths: string[]): Promise<void> {
   await Promise.allSettled(paths.map((path) => fileStore.deletePath(path)));

@@ -2,6 +2,7 @@ import type { CapturedMedia } from '../attachments/attachmentEdits';
 import {
   createTemporaryPath,
   deleteTemporaryFiles,
+  getFileExtension,
   type MediaProcessingServices,
 } from '../media/mediaProcessing';
 import { getDisplaySize } from './geometry';
@@ -23,10 +24,9 @@ export async function storeVideo(
     const videoInfo = await mediaProcessor.inspectVideo(videoPath);
     await mediaProcessor.writePosterFrame(videoPath, posterPath, MAX_POSTER_SIDE_PX);
     const thumbnailPath = await media.storeFile(posterPath, 'jpg');
-    const extension = videoPath.slice(videoPath.lastIndexOf('.') + 1);
     return {
       kind: 'squope',
-      localPath: await media.storeFile(videoPath, extension),
+      localPath: await media.storeFile(videoPath, getFileExtension(videoPath)),
       thumbnailPath,
       durationSec: Math.round(videoInfo.durationSec * 10) / 10,
       waveform: [],

@@ -9,7 +9,7 @@ import type {
   CameraSessionStatus,
 } from '../platform/Camera';
 import { combineSubscriptions, type Unsubscribe } from '../util/emitter';
-import { createObservable, type Observable } from '../util/observable';
+import { createObservableState, type Observable } from '../util/observable';
 import { createTaskQueue } from '../util/taskQueue';
 import { MAX_SQUOPE_DURATION_SEC } from './geometry';
 
@@ -36,7 +36,7 @@ export interface Viewfinder extends Observable<ViewfinderState> {
 const OPPOSITE_POSITIONS = { front: 'back', back: 'front' } as const;
 
 export function createViewfinder(camera: Camera, playback: PlaybackCoordinator): Viewfinder {
-  const { getValue, setValue, subscribe } = createObservable<ViewfinderState>({
+  const { getValue, updateState, subscribe } = createObservableState<ViewfinderState>({
     status: 'closed',
     position: 'front',
     isSplit: false,
@@ -45,10 +45,6 @@ export function createViewfinder(camera: Camera, playback: PlaybackCoordinator):
   });
   const { runTask } = createTaskQueue();
   let current: { session: CameraSession; unsubscribe: Unsubscribe } | null = null;
-
-  function updateState(changes: Partial<ViewfinderState>): void {
-    setValue({ ...getValue(), ...changes });
-  }
 
   async function closeSession(): Promise<void> {
     const previous = current;

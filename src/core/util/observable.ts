@@ -23,3 +23,15 @@ export function createObservable<Value>(initialValue: Value): MutableObservable<
     },
   };
 }
+
+export interface ObservableState<State> extends Observable<State> {
+  /** Replaces the given fields and notifies the listeners. */
+  updateState(changes: Partial<State>): void;
+}
+
+export function createObservableState<State extends object>(
+  initialState: State,
+): ObservableState<State> {
+  const { getValue, setValue, subscribe } = createObservable(initialState);
+  return { getValue, subscribe, updateState: (changes) => setValue({ ...getValue(), ...changes }) };
+}

@@ -3,7 +3,7 @@ import { SECOND_MS } from '../../models/Time';
 import type { CoreServices } from '../coreServices';
 import { type ErrorCode, getErrorCode } from '../errors';
 import { combineSubscriptions, type Unsubscribe } from '../util/emitter';
-import { createObservable, type Observable } from '../util/observable';
+import { createObservableState, type Observable } from '../util/observable';
 import { createTaskQueue } from '../util/taskQueue';
 
 export interface PlaybackState {
@@ -27,7 +27,7 @@ export function createVoicePlayback(
   { localPath, durationSec }: Pick<Attachment, 'localPath' | 'durationSec'>,
 ): VoicePlayback {
   const { appLifecycle, audioPlayer } = dependencies;
-  const { getValue, setValue, subscribe } = createObservable<PlaybackState>({
+  const { getValue, updateState, subscribe } = createObservableState<PlaybackState>({
     isPlaying: false,
     positionMs: 0,
     errorCode: null,
@@ -35,10 +35,6 @@ export function createVoicePlayback(
   const { runTask } = createTaskQueue();
   const durationMs = (durationSec ?? 0) * SECOND_MS;
   let stopObserving: Unsubscribe | undefined;
-
-  function updateState(changes: Partial<PlaybackState>): void {
-    setValue({ ...getValue(), ...changes });
-  }
 
   async function runCommand(command: () => Promise<void>): Promise<void> {
     try {

@@ -3,18 +3,20 @@ import { addAttachment, assertCanCapture } from '../attachments/attachmentEdits'
 import type { CoreServices } from '../coreServices';
 import { type ErrorCode, getErrorCode } from '../errors';
 import type { EditSession } from '../journal/editSession';
+import { getFileExtension } from '../media/mediaProcessing';
 import type { MeteringSample } from '../platform/AudioRecorder';
 import type { CancelTimer } from '../platform/Clock';
 import { combineSubscriptions, type Unsubscribe } from '../util/emitter';
 import { createObservable, type Observable } from '../util/observable';
 import { createTaskQueue } from '../util/taskQueue';
 import { createRecordingMeter, type MeterReading } from './recordingMeter';
+import { createVoiceMedia } from './voiceMedia';
 
 export const MAX_RECORDING_DURATION_MS = 5 * MINUTE_MS;
 /** Twice the size of five minutes at 128 kbps. */
 export const RECORDING_REQUIRED_BYTES = 10_000_000;
-/** The recorder reports no failure; its samples just stop. */
-export const SAMPLE_TIMEOUT_MS = 2 * SECOND_MS;
+/** The recorder reports no failure; its samples just stop. They also pause during a scroll. */
+export const SAMPLE_TIMEOUT_MS = 5 * SECOND_MS;
 
 export type StopReason = 'user' | 'maxDuration' | 'lock' | 'interruption';
 
@@ -145,22 +147,14 @@ export function createVoiceRecording(
           ? { status: 'startFailed', errorCode: 'RECORDING_FAILED' }
           : { status: 'idle' };
       }
-      const extension = capture.temporaryPath.slice(capture.temporaryPath.lastIndexOf('.') + 1);
-      capture.localPath ??= await media.storeFile(capture.temporaryPath, extension);
-      await addAttachment(
-        session,
-        {
-          kind: 'voice',
-          localPath: capture.localPath,
-          thumbnailPath: null,
-          durationSec: Math.ceil(durationMs / 100) / 10,
-          waveform: meter.getWaveform(),
-          split: false,
-          width: 0,
-          height: 0,
-        },
-        capture.startedAt,
-      );
+      const { temporaryPath, startedAt } = capture;
+      capture.localPath ??= await media.storeFile(temporaryPath, getFileExtension(temporaryPath));
+      const voiceMedia = createVoiceMedia({
+        localPath: capture.localPath,
+        durationSec: Math.ceil(durationMs / 100) / 10,
+        waveform: meter.getWaveform(),
+      });
+      await addAttachment(session, voiceMedia, startedAt);
       return { status: 'saved', stopReason };
     });
   }
