@@ -79,14 +79,18 @@ async function showPlaceholder(page: Page): Promise<void> {
     .scrollIntoViewIfNeeded();
 }
 
-function createScreenScene(name: string, title: RegExp, prepare: (page: Page) => Promise<void>) {
+function createScreenScene(
+  name: string,
+  expectedText: RegExp,
+  prepare: (page: Page) => Promise<void>,
+) {
   return {
     name,
     async prepare(page: Page) {
       await prepare(page);
       await pressButton(page, 'Settings');
       await page.getByRole('button', { name: /^iCloud sync/ }).click();
-      await page.getByRole('heading', { name: title }).waitFor();
+      await page.getByText(expectedText).last().waitFor();
     },
   };
 }
@@ -114,7 +118,10 @@ export const scenes: Scene[] = [
   createScreenScene('sync-storage-full', /storage is full/, fillStorage),
   createScreenScene('sync-account-changed', /different iCloud account/, switchAccount),
   createScreenScene('sync-data-deleted', /copy was deleted/, deleteData),
-  { ...createScreenScene('sync-progress', /Syncing/, stallUpload), hasSampleJournal: true },
+  {
+    ...createScreenScene('sync-progress', /^[1-9].* items uploaded$/, stallUpload),
+    hasSampleJournal: true,
+  },
   createBannerScene('sync-banner-signed-out', signOut),
   createBannerScene('sync-banner-storage-full', fillStorage),
   createBannerScene('sync-banner-account-changed', switchAccount),

@@ -16,14 +16,14 @@ export const timestampCodec = z.codec(z.iso.datetime({ offset: true }), z.number
 export const dayKeySchema = z.iso.date();
 
 /** A name without a directory, so that it cannot point outside the media directory. */
-export const fileNameSchema = z.string().regex(/^\w[\w.-]{0,199}$/);
+const fileNameSchema = z.string().regex(/^\w[\w.-]{0,199}$/);
 
 /** Restricted to the characters that a CloudKit record name allows. */
 export const idSchema = z.string().regex(/^[A-Za-z0-9][\w-]{0,99}$/);
 
-export const textRunSchema = z.object({ text: z.string(), marks: z.array(z.enum(TEXT_MARKS)) });
+const textRunSchema = z.object({ text: z.string(), marks: z.array(z.enum(TEXT_MARKS)) });
 
-export const attachmentSchema = z.object({
+const attachmentSchema = z.object({
   id: idSchema,
   entryId: idSchema,
   kind: z.enum(ATTACHMENT_KINDS),
@@ -43,7 +43,7 @@ export const locationSchema = z.object({
   accuracyM: z.number().nullable(),
 });
 
-export const entryVersionSchema = z.object({
+const entryVersionSchema = z.object({
   bodyRich: z.array(textRunSchema),
   attachments: z.array(attachmentSchema),
   location: locationSchema.nullable(),
