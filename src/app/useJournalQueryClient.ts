@@ -1,4 +1,4 @@
-import { QueryClient } from '@tanstack/react-query';
+import { type Query, QueryClient } from '@tanstack/react-query';
 import { useEffect, useState } from 'react';
 
 import type { ChangeTopic, Database } from '../core/storage/database';
@@ -16,10 +16,23 @@ function createQueryClient(): QueryClient {
   });
 }
 
-async function invalidateTopic(queryClient: QueryClient, topic: ChangeTopic): Promise<void> {
-  // Invalidation alone lets a first fetch that began before the commit finish with old rows.
-  await queryClient.cancelQueries({ queryKey: [topic] });
-  await queryClient.invalidateQueries({ queryKey: [topic] });
+/** Cancelling the fetch instead would leave a query without data while commits keep arriving. */
+async function invalidateAfterFetch(queryClient: QueryClient, query: Query): Promise<void> {
+  await Promise.allSettled([query.promise]);
+  // The commits that waited for the same fetch share one refetch.
+  await queryClient.invalidateQueries(
+    { predicate: (candidate) => candidate === query },
+    { cancelRefetch: false },
+  );
+}
+
+function invalidateTopic(queryClient: QueryClient, topic: ChangeTopic): void {
+  const queryKey = [topic];
+  // A fetch that began before the commit can return old rows.
+  for (const query of queryClient.getQueryCache().findAll({ queryKey, fetchStatus: 'fetching' })) {
+    invalidateAfterFetch(queryClient, query);
+  }
+  queryClient.invalidateQueries({ queryKey, fetchStatus: 'idle' });
 }
 
 /** A query client whose keys, by their first element, follow the database's change topics. */
