@@ -7,6 +7,7 @@ import { composerRoutes } from '../features/composer/routes';
 import { entriesRoutes } from '../features/entries/routes';
 import { historyRoutes } from '../features/history/routes';
 import { locationRoutes } from '../features/location/routes';
+import { onboardingRoutes } from '../features/onboarding/routes';
 import { photoRoutes } from '../features/photo/routes';
 import { purchasesRoutes } from '../features/purchases/routes';
 import { searchRoutes } from '../features/search/routes';
@@ -16,9 +17,9 @@ import { squopeRoutes } from '../features/squope/routes';
 import { syncRoutes } from '../features/sync/routes';
 import { todayRoutes } from '../features/today/routes';
 import { voiceRoutes } from '../features/voice/routes';
-import { onboardingRoutes } from '../features/onboarding/routes';
 import { useDeviceSetting } from '../hooks/useDeviceSetting';
 import { useNavigationTheme } from '../theme';
+import { EscapableScreen } from './EscapableScreen';
 
 function useHasCompletedOnboarding(): boolean {
   return useDeviceSetting('hasCompletedOnboarding');
@@ -30,6 +31,15 @@ function useNeedsOnboarding(): boolean {
 
 const RootStack = createNativeStackNavigator({
   screenOptions: { headerShown: false },
+  screenLayout: ({ options, navigation, children }) =>
+    // A sheet takes its content's height, and UIKit gives it the escape gesture.
+    options.presentation === 'formSheet' ? (
+      children
+    ) : (
+      <EscapableScreen onEscape={navigation.canGoBack() ? navigation.goBack : undefined}>
+        {children}
+      </EscapableScreen>
+    ),
   groups: {
     FirstLaunch: { if: useNeedsOnboarding, screens: onboardingRoutes },
     Journal: {

@@ -33,7 +33,7 @@ export function PhotoViewerScreen({ route }: PhotoViewerScreenProps): ReactEleme
 
   return (
     <DarkThemeScope>
-      <View style={styles.screen} onAccessibilityEscape={closeViewer}>
+      <View style={styles.screen}>
         <GestureDetector gesture={gesture}>
           <View style={styles.viewport} collapsable={false}>
             {uri && (
