@@ -11,6 +11,13 @@ import {
 } from '../../support/renderApp';
 import { seedEntry } from '../../support/testServices';
 
+// The editor's commands need a native view.
+jest.mock('react-native/Libraries/Utilities/codegenNativeCommands', () => ({
+  __esModule: true,
+  default: ({ supportedCommands }) =>
+    Object.fromEntries(supportedCommands.map((name) => [name, jest.fn()])),
+}));
+
 async function openComposer(options = {}) {
   const app = await renderApp(options);
   await pressButton('New entry');
@@ -41,6 +48,36 @@ it('stores marks as runs on leaving', async () => {
     { text: 'I was ', marks: [] },
     { text: 'not', marks: ['bold'] },
   ]);
+});
+
+it('stores marked text, which the editor reports only on request', async () => {
+  const app = await openComposer();
+  fireEvent(getEditor(), 'inputFocus');
+  await pressButton('Done');
+
+  const nativeEvent = { requestId: 1, html: '<html><p>きょう</p></html>' };
+  await runAndFlush(() => fireEvent(getEditor(), 'requestHtmlResult', { nativeEvent }));
+
+  expect(await listEntries(app)).toMatchObject([{ plainText: 'きょう' }]);
+});
+
+it('does not treat a report of unchanged text as an edit', async () => {
+  const app = await openComposer();
+  await typeInEditor('text');
+  await app.advanceTime({ seconds: 2 });
+
+  await typeInEditor('text');
+
+  expect(screen.getByText('Saved')).toBeOnTheScreen();
+});
+
+it("saves and closes on VoiceOver's escape gesture", async () => {
+  await openComposer();
+  await typeInEditor('text');
+
+  await runAndFlush(() => fireEvent(getEditor(), 'accessibilityEscape'));
+
+  expect(screen.getByRole('button', { name: /^Entry from/ })).toBeOnTheScreen();
 });
 
 it('discards an empty draft', async () => {

@@ -1,6 +1,6 @@
 import type { ReactElement, RefObject } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 import type { EnrichedTextInputInstance } from 'react-native-enriched-html';
 import { KeyboardStickyView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -50,7 +50,15 @@ export function ComposerToolbar({
         },
       ]}
     >
-      <View style={styles.row}>
+      {/* Scrolls in a window narrower than its buttons: Slide Over, or Display Zoom. */}
+      <ScrollView
+        horizontal
+        alwaysBounceHorizontal={false}
+        keyboardShouldPersistTaps="always"
+        showsHorizontalScrollIndicator={false}
+        style={styles.column}
+        contentContainerStyle={styles.row}
+      >
         {TEXT_MARKS.map((mark) => (
           <ToolbarButton
             key={mark}
@@ -63,19 +71,17 @@ export function ComposerToolbar({
         ))}
         <View style={[styles.separator, { backgroundColor: colors.outlineVariant }]} />
         <AttachmentToolbar session={session} />
-      </View>
+      </ScrollView>
     </KeyboardStickyView>
   );
 }
 
 const styles = StyleSheet.create({
   bar: { borderTopWidth: 1 },
+  column: { width: '100%', maxWidth: layout.maxColumnWidth, alignSelf: 'center' },
   row: {
-    width: '100%',
-    maxWidth: layout.maxColumnWidth,
+    flexGrow: 1,
     height: TOOLBAR_HEIGHT,
-    alignSelf: 'center',
-    flexDirection: 'row',
     alignItems: 'center',
     justifyContent: 'space-between',
     paddingHorizontal: spacing.sm,

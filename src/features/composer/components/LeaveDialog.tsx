@@ -7,11 +7,12 @@ import { useLeaveGuard } from '../hooks/useLeaveGuard';
 
 interface LeaveDialogProps {
   session: EditSession;
+  commitText: () => Promise<void>;
 }
 
-export function LeaveDialog({ session }: LeaveDialogProps): ReactElement {
+export function LeaveDialog({ session, commitText }: LeaveDialogProps): ReactElement {
   const { t } = useTranslation();
-  const { question, confirmLeaving, cancelLeaving } = useLeaveGuard(session);
+  const { question, confirmLeaving, cancelLeaving } = useLeaveGuard(session, commitText);
   const textKey = `journal.composer.${question ?? 'unsaved'}` as const;
 
   return (

@@ -1,21 +1,13 @@
-import { type ReactElement, type RefObject, useState } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import {
-  EnrichedTextInput,
-  type EnrichedTextInputInstance,
-  type OnChangeStateEvent,
-} from 'react-native-enriched-html';
+import { EnrichedTextInput, type OnChangeStateEvent } from 'react-native-enriched-html';
 
-import type { EditSession } from '../../../core/journal/editSession';
-import {
-  convertEditorHtmlToRuns,
-  convertRunsToEditorHtml,
-} from '../../../core/richText/editorHtml';
 import { useToast } from '../../../hooks/useToast';
 import { TEXT_MARKS, type TextMark } from '../../../models/RichText';
 import { typography, useAppTheme } from '../../../theme';
+import type { EditorController } from '../hooks/useEditorController';
 
-const MIN_HEIGHT = 3 * typography.entry.lineHeight;
+const MIN_HEIGHT = 2 * typography.entry.lineHeight;
 
 const STATE_KEYS = {
   bold: 'bold',
@@ -25,39 +17,21 @@ const STATE_KEYS = {
 } as const satisfies Record<TextMark, keyof OnChangeStateEvent>;
 
 interface RichTextEditorProps {
-  ref: RefObject<EnrichedTextInputInstance | null>;
-  session: EditSession;
+  controller: EditorController;
   onChangeActiveMarks(marks: TextMark[]): void;
 }
 
-function getSessionHtml(session: EditSession): string | undefined {
-  const { bodyRich } = session.getValue().content;
-  return bodyRich.length > 0 ? convertRunsToEditorHtml(bodyRich) : undefined;
-}
-
-/** Uncontrolled: keystrokes go to the session, and nothing renders text back into the editor. */
 export function RichTextEditor({
-  ref,
-  session,
+  controller: { editorRef, initialHtml, recordHtml, setIsFocused },
   onChangeActiveMarks,
 }: RichTextEditorProps): ReactElement {
   const { t } = useTranslation();
   const { colors } = useAppTheme();
-  const { showError, showToast } = useToast();
-  const [initialHtml] = useState(() => getSessionHtml(session));
-
-  function handleChange(html: string): void {
-    try {
-      session.setBody(convertEditorHtmlToRuns(html));
-    } catch (error) {
-      ref.current?.setValue(getSessionHtml(session) ?? '');
-      showError(error);
-    }
-  }
+  const { showToast } = useToast();
 
   return (
     <EnrichedTextInput
-      ref={ref}
+      ref={editorRef}
       accessibilityLabel={t('journal.composer.editor')}
       autoFocus
       defaultValue={initialHtml}
@@ -70,7 +44,9 @@ export function RichTextEditor({
       mentionIndicators={[]}
       textShortcuts={[]}
       style={{ ...typography.entry, color: colors.onSurface, minHeight: MIN_HEIGHT }}
-      onChangeHtml={({ nativeEvent }) => handleChange(nativeEvent.value)}
+      onFocus={() => setIsFocused(true)}
+      onBlur={() => setIsFocused(false)}
+      onChangeHtml={({ nativeEvent }) => recordHtml(nativeEvent.value)}
       onChangeState={({ nativeEvent }) =>
         onChangeActiveMarks(TEXT_MARKS.filter((mark) => nativeEvent[STATE_KEYS[mark]].isActive))
       }

@@ -6,7 +6,7 @@ import { isContentEmpty } from '../../../core/journal/entryContent';
 import { useServices } from '../../../hooks/useServices';
 import { useToast } from '../../../hooks/useToast';
 
-export type LeaveQuestion = 'unsaved' | 'emptied';
+type LeaveQuestion = 'unsaved' | 'emptied';
 
 interface LeaveGuard {
   /** What must be confirmed before the Composer closes, if anything. */
@@ -16,7 +16,7 @@ interface LeaveGuard {
 }
 
 /** Holds every way out of the Composer until the content is saved or the user has decided. */
-export function useLeaveGuard(session: EditSession): LeaveGuard {
+export function useLeaveGuard(session: EditSession, commitText: () => Promise<void>): LeaveGuard {
   const navigation = useNavigation();
   const { entries } = useServices();
   const { showError } = useToast();
@@ -29,6 +29,7 @@ export function useLeaveGuard(session: EditSession): LeaveGuard {
   }
 
   usePreventRemove(true, async ({ data: { action } }) => {
+    await commitText();
     const { entry, content, isLocked } = session.getValue();
     if (entry.state === 'unlocked' && !isLocked && isContentEmpty(content)) {
       setPrompt({ question: 'emptied', action });

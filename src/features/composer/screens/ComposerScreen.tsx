@@ -1,23 +1,26 @@
-import { type ReactElement, useRef, useState } from 'react';
+import { type ReactElement, useState } from 'react';
 import { Pressable, StyleSheet, View } from 'react-native';
-import type { EnrichedTextInputInstance } from 'react-native-enriched-html';
 import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
 
-import { RichText } from '../../../components/RichText';
 import { Screen } from '../../../components/Screen';
 import type { TextMark } from '../../../models/RichText';
 import { layout, spacing } from '../../../theme';
 import { EditableAttachments } from '../../attachments/components/EditableAttachments';
+import { EntryText } from '../../entries/components/EntryText';
 import { ComposerHeader } from '../components/ComposerHeader';
 import { ComposerToolbar, TOOLBAR_HEIGHT } from '../components/ComposerToolbar';
 import { LeaveDialog } from '../components/LeaveDialog';
 import { RichTextEditor } from '../components/RichTextEditor';
 import { SaveStatus } from '../components/SaveStatus';
 import { useComposerSession } from '../hooks/useComposerSession';
+import { useEditorController } from '../hooks/useEditorController';
+import { useScrollOnGrowth } from '../hooks/useScrollOnGrowth';
 
 export function ComposerScreen(): ReactElement {
   const { session, isLocked } = useComposerSession();
-  const editorRef = useRef<EnrichedTextInputInstance>(null);
+  const controller = useEditorController(session);
+  const { editorRef } = controller;
+  const { scrollViewRef, onSectionLayout } = useScrollOnGrowth();
   const [activeMarks, setActiveMarks] = useState<TextMark[]>([]);
 
   return (
@@ -25,21 +28,20 @@ export function ComposerScreen(): ReactElement {
       <Screen isScrollable={false} header={<ComposerHeader session={session} />}>
         <SaveStatus session={session} />
         <KeyboardAwareScrollView
+          ref={scrollViewRef}
           bottomOffset={TOOLBAR_HEIGHT + spacing.xxl}
           keyboardDismissMode="interactive"
           keyboardShouldPersistTaps="always"
           contentContainerStyle={styles.content}
         >
           {isLocked ? (
-            <RichText runs={session.getValue().content.bodyRich} selectable />
+            <EntryText runs={session.getValue().content.bodyRich} />
           ) : (
-            <RichTextEditor
-              ref={editorRef}
-              session={session}
-              onChangeActiveMarks={setActiveMarks}
-            />
+            <RichTextEditor controller={controller} onChangeActiveMarks={setActiveMarks} />
           )}
-          <EditableAttachments session={session} />
+          <View onLayout={onSectionLayout}>
+            <EditableAttachments session={session} />
+          </View>
           <Pressable
             accessible={false}
             tabIndex={-1}
@@ -54,7 +56,7 @@ export function ComposerScreen(): ReactElement {
         activeMarks={activeMarks}
         isLocked={isLocked}
       />
-      <LeaveDialog session={session} />
+      <LeaveDialog session={session} commitText={controller.commitText} />
     </View>
   );
 }

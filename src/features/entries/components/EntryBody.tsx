@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
 
-import { RichText } from '../../../components/RichText';
 import { getPlainText } from '../../../core/richText/textRuns';
 import type { EntryContent } from '../../../models/Entry';
 import { AttachmentGallery } from '../../attachments/components/AttachmentGallery';
+import { EntryText } from './EntryText';
 
 interface EntryBodyProps {
   content: EntryContent;
@@ -13,7 +13,7 @@ export function EntryBody({ content }: EntryBodyProps): ReactElement {
   const hasText = getPlainText(content.bodyRich).trim() !== '';
   return (
     <AttachmentGallery content={content}>
-      {hasText && <RichText runs={content.bodyRich} selectable />}
+      {hasText && <EntryText runs={content.bodyRich} />}
     </AttachmentGallery>
   );
 }
