@@ -1,6 +1,12 @@
-import { screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 
-import { pressButton, renderApp, typeInEditor, writeEntryOnScreen } from '../../support/renderApp';
+import {
+  pressButton,
+  renderApp,
+  runAndFlush,
+  typeInEditor,
+  writeEntryOnScreen,
+} from '../../support/renderApp';
 import { seedEntry, writeTestEntry } from '../../support/testServices';
 
 it('lists entries newest first', async () => {
@@ -28,6 +34,29 @@ it("marks this week's written days", async () => {
 
   expect(screen.getByLabelText('Friday, written')).toBeOnTheScreen();
   expect(screen.getByLabelText('Saturday, not written')).toBeOnTheScreen();
+});
+
+it('does not call a future day unwritten', async () => {
+  await renderApp({ now: '2027-01-08T15:00:00Z' });
+
+  expect(screen.getByLabelText('Saturday')).toBeOnTheScreen();
+});
+
+it("reads this week's days again on Retry", async () => {
+  const { services, device } = await renderApp();
+  services.database.subscribe(['entries'], () => device.sqlite.setFailurePattern(/SELECT/));
+  await runAndFlush(() => writeTestEntry(services, 'text'));
+  device.sqlite.setFailurePattern(null);
+
+  await runAndFlush(() => fireEvent.press(screen.getAllByRole('button', { name: 'Retry' })[0]));
+
+  expect(screen.getByLabelText('Sunday, written')).toBeOnTheScreen();
+});
+
+it('speaks the remaining time in words', async () => {
+  await renderApp({ now: '2027-01-10T18:24:00Z' });
+
+  expect(screen.getByLabelText('1 hour 36 minutes until today locks')).toBeOnTheScreen();
 });
 
 it('opens a new day at midnight', async () => {

@@ -38,8 +38,8 @@ export function LockRing({ today }: LockRingProps): ReactElement {
   const timeLabel = isClosed
     ? t('journal.today.closedLabel', { time: formatTime(today.lockAt) })
     : t('journal.today.remainingLabel', {
-        hours: Math.floor(remainingMinutes / 60),
-        minutes: remainingMinutes % 60,
+        hours: t('journal.today.hours', { count: Math.floor(remainingMinutes / 60) }),
+        minutes: t('journal.today.minutes', { count: remainingMinutes % 60 }),
       });
 
   async function flipRing(): Promise<void> {

@@ -1,3 +1,4 @@
+import { useQueryClient } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
@@ -18,9 +19,13 @@ interface TodayEntriesProps {
 export function TodayEntries({ today }: TodayEntriesProps): ReactNode {
   const { t } = useTranslation();
   const { formatTime } = useFormatters();
-  const { data: entries, error, refetch } = useDayEntriesQuery(today.dayKey);
+  const queryClient = useQueryClient();
+  const { data: entries, error } = useDayEntriesQuery(today.dayKey);
 
-  if (error) return <ErrorState error={error} onRetry={refetch} />;
+  // The week's dots and the streak have no Retry of their own.
+  const refetchScreen = () => queryClient.refetchQueries({ queryKey: ['entries'], type: 'active' });
+
+  if (error) return <ErrorState error={error} onRetry={refetchScreen} />;
   if (!entries) return <EntryCardSkeleton />;
   if (entries.length === 0) {
     return (

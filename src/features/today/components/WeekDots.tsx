@@ -6,6 +6,7 @@ import { AppText } from '../../../components/AppText';
 import { addDaysToKey, listWeekDayKeys } from '../../../core/time/dayKey';
 import { useDayRecordsQuery } from '../../../hooks/journalQueries';
 import { useFormatters } from '../../../hooks/useFormatters';
+import type { DayRecord } from '../../../models/DayRecord';
 import type { DayKey } from '../../../models/Time';
 import { spacing, useAppTheme } from '../../../theme';
 
@@ -15,23 +16,33 @@ interface WeekDotsProps {
   todayKey: DayKey;
 }
 
+function getDayStatus(dayKey: DayKey, todayKey: DayKey, dayRecords: DayRecord[] | undefined) {
+  if (dayRecords === undefined || dayKey > todayKey) return 'unknown';
+  const qualifies = dayRecords.some((day) => day.dayKey === dayKey && day.qualifies);
+  return qualifies ? 'written' : 'notWritten';
+}
+
 export function WeekDots({ todayKey }: WeekDotsProps): ReactElement {
   const { t } = useTranslation();
   const { colors } = useAppTheme();
   const { firstWeekday, formatDate } = useFormatters();
-  const { data: dayRecords = [] } = useDayRecordsQuery(addDaysToKey(todayKey, -6), todayKey);
+  const { data: dayRecords } = useDayRecordsQuery(addDaysToKey(todayKey, -6), todayKey);
+  const dotStyles = {
+    written: { backgroundColor: colors.primary, borderColor: colors.primary },
+    notWritten: { borderColor: colors.outline },
+    unknown: { borderColor: colors.outlineVariant },
+  };
 
   return (
     <View style={styles.week}>
       {listWeekDayKeys(todayKey, firstWeekday).map((dayKey) => {
-        const qualifies = dayRecords.some((day) => day.dayKey === dayKey && day.qualifies);
-        const emptyColor = dayKey > todayKey ? colors.outlineVariant : colors.outline;
+        const status = getDayStatus(dayKey, todayKey, dayRecords);
         return (
           <View
             key={dayKey}
             accessible
             role="img"
-            aria-label={t(qualifies ? 'journal.today.dayWritten' : 'journal.today.dayNotWritten', {
+            aria-label={t(`journal.today.dayStatus.${status}`, {
               date: formatDate(dayKey, 'weekday'),
             })}
             style={styles.day}
@@ -44,14 +55,7 @@ export function WeekDots({ todayKey }: WeekDotsProps): ReactElement {
             >
               {formatDate(dayKey, 'narrowWeekday')}
             </AppText>
-            <View
-              style={[
-                styles.dot,
-                qualifies
-                  ? { backgroundColor: colors.primary, borderColor: colors.primary }
-                  : { borderColor: emptyColor },
-              ]}
-            />
+            <View style={[styles.dot, dotStyles[status]]} />
           </View>
         );
       })}
