@@ -1,5 +1,6 @@
-import { pressButton } from '../../dev/chromium/openPreviewPage';
+import { pressButton, waitForJournal } from '../../dev/chromium/openPreviewPage';
 import { CARD_SAMPLES, openShareCard } from '../../dev/chromium/shareCard';
+import { deleteOnlyEntry } from './databaseStates';
 import type { Scene } from './Scene';
 
 export const scenes: Scene[] = [
@@ -19,6 +20,30 @@ export const scenes: Scene[] = [
     prepare: (page) => openShareCard(page, CARD_SAMPLES['missing-photo']),
   },
   {
+    name: 'share-card-loading',
+    async prepare(page) {
+      await openShareCard(page, CARD_SAMPLES.typical);
+      await page.reload();
+      await waitForJournal(page);
+      await page.evaluate(() => {
+        window.inkset.dependencies.fileStore.getFileInfo = () => new Promise(() => undefined);
+      });
+      await pressButton(page, /^Entry from/);
+      await pressButton(page, 'Share card');
+      await page.getByRole('progressbar', { name: 'Loading' }).waitFor();
+    },
+  },
+  {
+    name: 'share-card-photo-error',
+    async prepare(page) {
+      await page.evaluate(() => {
+        window.inkset.dependencies.fileStore.getFileUri = async () => 'data:image/jpeg,damaged';
+      });
+      await openShareCard(page, CARD_SAMPLES.typical);
+      await page.getByText(/^The photo couldn’t be opened/).waitFor();
+    },
+  },
+  {
     name: 'share-card-render-failed',
     async prepare(page) {
       await openShareCard(page, CARD_SAMPLES['three-words']);
@@ -31,11 +56,7 @@ export const scenes: Scene[] = [
     name: 'share-card-entry-deleted',
     async prepare(page) {
       await openShareCard(page, CARD_SAMPLES['three-words']);
-      await page.evaluate(async () => {
-        const { database, entries } = window.inkset.services;
-        const [entry] = await database.query<{ id: string }>('SELECT id FROM entries');
-        await entries.deleteEntry(entry!.id);
-      });
+      await deleteOnlyEntry(page);
       await page.getByRole('heading', { name: 'This entry was deleted' }).waitFor();
     },
   },

@@ -1,6 +1,7 @@
 import type { Page } from 'playwright-core';
 
 import { pressButton } from '../../dev/chromium/openPreviewPage';
+import { failReads, suspendQueries } from './databaseStates';
 import type { Scene } from './Scene';
 
 async function typeFormattedText(page: Page): Promise<void> {
@@ -24,20 +25,6 @@ async function typeFormattedText(page: Page): Promise<void> {
   await page.keyboard.type(' what I needed.');
 }
 
-async function writeEntry(page: Page): Promise<void> {
-  await typeFormattedText(page);
-  await pressButton(page, 'Done');
-  await page.getByRole('button', { name: /^Entry from/ }).waitFor();
-}
-
-async function openFirstEntry(page: Page): Promise<void> {
-  await page
-    .getByRole('button', { name: /^Entry from/ })
-    .first()
-    .click();
-  await page.getByRole('heading', { name: '10 January' }).waitFor();
-}
-
 async function passLockTime(page: Page): Promise<void> {
   await page.evaluate(() => window.inkset.dependencies.clock.advanceTo('2027-01-10T20:01:00Z'));
 }
@@ -49,6 +36,28 @@ async function failSave(page: Page): Promise<void> {
 }
 
 export const scenes: Scene[] = [
+  {
+    name: 'startup-failed',
+    async prepare(page) {
+      await failReads(page);
+      await page.reload();
+      await page.getByText('Your journal didn’t open').waitFor();
+    },
+  },
+  {
+    name: 'startup-recovery',
+    async prepare(page) {
+      await page.evaluate(() => {
+        const { time } = window.inkset.services;
+        // React logs the error that this scene provokes.
+        console.error = () => undefined;
+        time.getLeadMs = () => {
+          throw new Error('simulated render failure');
+        };
+      });
+      await page.getByRole('button', { name: 'Reopen journal' }).waitFor();
+    },
+  },
   { name: 'onboarding', isOnboarded: false },
   { name: 'onboarding-time-passed', isOnboarded: false, now: '2027-01-10T21:00:00Z' },
   {
@@ -76,6 +85,27 @@ export const scenes: Scene[] = [
       await page.getByText(/clock is behind/).waitFor();
     },
   },
+  {
+    name: 'today-loading',
+    async prepare(page) {
+      await suspendQueries(page);
+      await page.evaluate(() => window.inkset.dependencies.clock.advanceTime({ days: 1 }));
+      await page.getByRole('progressbar', { name: 'Loading' }).first().waitFor();
+    },
+  },
+  {
+    name: 'today-error',
+    async prepare(page) {
+      await page.getByText(/^Nothing written today/).waitFor();
+      await failReads(page);
+      await page.evaluate(() =>
+        window.inkset.services.database.runTransaction(async ({ notifyChange }) =>
+          notifyChange('entries'),
+        ),
+      );
+      await page.getByRole('button', { name: 'Retry' }).first().waitFor();
+    },
+  },
   { name: 'composer-empty', prepare: (page) => pressButton(page, 'New entry') },
   {
     name: 'composer-text',
@@ -99,30 +129,6 @@ export const scenes: Scene[] = [
       await failSave(page);
       await pressButton(page, 'Done');
       await page.getByText('Leave without saving?').waitFor();
-    },
-  },
-  {
-    name: 'detail-editable',
-    async prepare(page) {
-      await writeEntry(page);
-      await openFirstEntry(page);
-    },
-  },
-  {
-    name: 'detail-delete',
-    async prepare(page) {
-      await writeEntry(page);
-      await openFirstEntry(page);
-      await pressButton(page, 'Delete entry');
-    },
-  },
-  {
-    name: 'detail-locked',
-    hasSampleJournal: true,
-    async prepare(page) {
-      await passLockTime(page);
-      await openFirstEntry(page);
-      await page.getByText(/^Locked at/).waitFor();
     },
   },
 ];
