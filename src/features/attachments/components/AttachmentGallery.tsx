@@ -7,6 +7,7 @@ import { spacing } from '../../../theme';
 import { PlaceLabel } from '../../location/components/PlaceLabel';
 import { VoicePlayer } from '../../voice/components/VoicePlayer';
 import { PictureGrid } from './PictureGrid';
+import { PictureTile } from './PictureTile';
 
 interface AttachmentGalleryProps {
   content: EntryContent;
@@ -14,13 +15,16 @@ interface AttachmentGalleryProps {
   children: ReactNode;
 }
 
+/** Only one picture precedes the text, so that the words stay in view. */
 export function AttachmentGallery({ content, children }: AttachmentGalleryProps): ReactElement {
   const { pictures, voiceNotes } = groupAttachments(content.attachments);
+  const [coverPicture, ...otherPictures] = pictures;
 
   return (
     <View style={styles.column}>
-      {pictures.length > 0 && <PictureGrid pictures={pictures} />}
+      {coverPicture && <PictureTile attachment={coverPicture} variant="detail" />}
       {children}
+      {otherPictures.length > 0 && <PictureGrid pictures={otherPictures} />}
       {voiceNotes.map((voiceNote) => (
         <VoicePlayer key={voiceNote.id} attachment={voiceNote} />
       ))}

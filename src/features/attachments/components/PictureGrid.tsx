@@ -12,36 +12,26 @@ interface PictureGridProps {
   pictures: Attachment[];
 }
 
-/** One picture is full width, or two if that is all. The rest are thumbnails, to bound memory. */
+/** A single picture is full width. Several are thumbnails, to bound memory. */
 export function PictureGrid({ pictures }: PictureGridProps): ReactElement {
   const { width, onLayout } = useLayoutWidth();
-  const fullWidthCount = pictures.length === 2 ? 2 : 1;
-  const thumbnails = pictures.slice(fullWidthCount);
-  const columnCount = thumbnails.length === 2 || thumbnails.length === 4 ? 2 : 3;
+  const columnCount = pictures.length === 2 || pictures.length === 4 ? 2 : 3;
   const side = Math.floor((width - GAP * (columnCount - 1)) / columnCount);
 
   return (
     <View onLayout={onLayout} style={styles.grid}>
-      {pictures.slice(0, fullWidthCount).map((picture) => (
-        <PictureTile key={picture.id} attachment={picture} variant="detail" />
+      {pictures.map((picture) => (
+        <PictureTile
+          key={picture.id}
+          attachment={picture}
+          variant={pictures.length === 1 ? 'detail' : 'composer'}
+          side={width > 0 ? side : undefined}
+        />
       ))}
-      {thumbnails.length > 0 && (
-        <View style={[styles.grid, styles.thumbnails]}>
-          {thumbnails.map((picture) => (
-            <PictureTile
-              key={picture.id}
-              attachment={picture}
-              variant="composer"
-              side={width > 0 ? side : undefined}
-            />
-          ))}
-        </View>
-      )}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  grid: { gap: GAP },
-  thumbnails: { flexDirection: 'row', flexWrap: 'wrap' },
+  grid: { flexDirection: 'row', flexWrap: 'wrap', gap: GAP },
 });

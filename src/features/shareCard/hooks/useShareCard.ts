@@ -56,7 +56,11 @@ export function useShareCard(entry: Entry): ShareCardState {
     selectedStatus: { ...INITIAL_CARD_STATUS, ...statuses[selectedStyle] },
     captureRef,
     busyTarget: shareMutation.isPending ? shareMutation.variables : null,
-    selectStyle: (lastCardStyle) => settings.updateSettings({ lastCardStyle }),
+    selectStyle(cardStyle) {
+      if (cardStyle === selectedStyle) return;
+      dependencies.haptics.playHaptic('selection');
+      settings.updateSettings({ lastCardStyle: cardStyle });
+    },
     updateStatus,
     shareCard(target) {
       if (!shareMutation.isPending) shareMutation.mutate(target);

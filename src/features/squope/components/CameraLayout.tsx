@@ -14,6 +14,7 @@ const FOOTER_HEIGHT = 136;
 
 interface CameraLayoutProps {
   footer?: ReactNode;
+  /** For a message in place of the picture and the controls. */
   isScrollable?: boolean;
   children?: ReactNode;
 }
@@ -35,7 +36,7 @@ export function CameraLayout({
           <CountdownBadge entry={entry} />
         </Header>
       }
-      footer={<View style={styles.footer}>{footer}</View>}
+      footer={!isScrollable && <View style={styles.footer}>{footer}</View>}
     >
       {children}
     </Screen>

@@ -3,7 +3,7 @@ import { View, type ViewStyle } from 'react-native';
 
 import { getTileSize, type PictureTileProps, TILE_SIDES } from '../../../components/pictureTile';
 import { useMediaUri } from '../../../hooks/useMediaUri';
-import { useAppTheme } from '../../../theme';
+import { spacing, useAppTheme } from '../../../theme';
 import { MediaPlaceholder } from '../../sync/components/MediaPlaceholder';
 import { getSquopeShape } from '../squopeShape';
 import { SquopePlayer } from './SquopePlayer';
@@ -12,7 +12,9 @@ import { SquopeThumbnail } from './SquopeThumbnail';
 function getFrameStyle({ attachment, variant, side }: PictureTileProps): ViewStyle {
   const size = getTileSize({ attachment, variant, side });
   if (variant === 'composer' && attachment.split) {
-    return { ...size, ...getSquopeShape(false), width: 2 * (side ?? TILE_SIDES.composer) };
+    // Spans two columns of the grid and the gap between them.
+    const width = 2 * (side ?? TILE_SIDES.composer) + spacing.sm;
+    return { ...size, ...getSquopeShape(false), width };
   }
   const isSquare = variant !== 'detail' || attachment.width === attachment.height;
   return { ...size, ...getSquopeShape(isSquare) };
