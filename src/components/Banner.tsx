@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
 
+import { useAnnouncement } from '../hooks/useAnnouncement';
 import { type IconName, layout, radii, spacing, useAppTheme } from '../theme';
 import { AppText } from './AppText';
 import { Icon } from './Icon';
@@ -11,13 +12,24 @@ interface BannerProps {
   text: string;
   icon: IconName;
   tone?: Tone;
+  /** Has VoiceOver read `text` when it appears. The default is true for the 'error' tone. */
+  isAnnounced?: boolean;
   action?: { label: string; onPress: () => void };
   style?: StyleProp<ViewStyle>;
 }
 
-export function Banner({ text, icon, tone = 'neutral', action, style }: BannerProps): ReactElement {
+export function Banner({
+  text,
+  icon,
+  tone = 'neutral',
+  isAnnounced = tone === 'error',
+  action,
+  style,
+}: BannerProps): ReactElement {
   const { colors } = useAppTheme();
   const { fill, content } = TONE_COLORS[tone];
+  useAnnouncement(isAnnounced ? text : null);
+
   return (
     <View style={[styles.banner, { backgroundColor: colors[fill] }, style]}>
       <Icon name={icon} size={20} color={content} />

@@ -1,4 +1,4 @@
-import type { ReactElement, ReactNode } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 import Dialog from 'react-native-dialog';
@@ -18,10 +18,9 @@ interface ConfirmDialogProps {
   isDestructive?: boolean;
   isBusy?: boolean;
   isConfirmDisabled?: boolean;
-  input?: { label: string; value: string; onChangeText: (text: string) => void };
+  input?: { label: string; value: string; onChangeText: (text: string) => void; error?: string };
   onConfirm: () => void;
   onCancel: () => void;
-  children?: ReactNode;
 }
 
 export function ConfirmDialog({
@@ -36,7 +35,6 @@ export function ConfirmDialog({
   input,
   onConfirm,
   onCancel,
-  children,
 }: ConfirmDialogProps): ReactElement | null {
   const { t } = useTranslation();
   const { colors } = useAppTheme();
@@ -56,11 +54,13 @@ export function ConfirmDialog({
       visible
       onBackdropPress={requestClose}
       onRequestClose={requestClose}
+      keyboardVerticalOffset={spacing.md}
       contentStyle={[styles.dialog, surfaceStyle, { borderColor: colors.outlineVariant }]}
       blurStyle={surfaceStyle}
       headerStyle={styles.emptyHeader}
     >
       <ScrollView
+        onAccessibilityEscape={requestClose}
         alwaysBounceVertical={false}
         keyboardShouldPersistTaps="handled"
         style={[styles.scroll, { maxHeight: height * (input ? 0.55 : 0.8) }]}
@@ -77,9 +77,15 @@ export function ConfirmDialog({
           )}
         </View>
         {input && (
-          <TextField {...input} autoFocus autoCapitalize="characters" autoCorrect={false} />
+          <TextField
+            {...input}
+            autoFocus
+            autoCapitalize="characters"
+            autoCorrect={false}
+            spellCheck={false}
+            enterKeyHint="done"
+          />
         )}
-        {children}
         <View style={styles.group}>
           <Button
             label={confirmLabel}

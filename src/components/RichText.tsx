@@ -1,12 +1,10 @@
 import type { ReactElement } from 'react';
-import { type StyleProp, Text, type TextStyle } from 'react-native';
+import type { StyleProp, TextStyle } from 'react-native';
 
-import type { TextRun } from '../models/RichText';
-import { getMarkStyle, useAppTheme } from '../theme';
 import { AppText } from './AppText';
+import { TextRuns, type TextRunsProps } from './TextRuns';
 
-interface RichTextProps {
-  runs: readonly (TextRun & { isHighlighted?: boolean })[];
+interface RichTextProps extends TextRunsProps {
   variant?: 'entry' | 'snippet';
   numberOfLines?: number;
   selectable?: boolean;
@@ -14,18 +12,9 @@ interface RichTextProps {
 }
 
 export function RichText({ runs, variant = 'entry', ...textProps }: RichTextProps): ReactElement {
-  const { colors } = useAppTheme();
-  const highlightStyle = {
-    backgroundColor: colors.primaryContainer,
-    color: colors.onPrimaryContainer,
-  };
   return (
     <AppText variant={variant} {...textProps}>
-      {runs.map((run, index) => (
-        <Text key={index} style={[getMarkStyle(run.marks), run.isHighlighted && highlightStyle]}>
-          {run.text}
-        </Text>
-      ))}
+      <TextRuns runs={runs} />
     </AppText>
   );
 }

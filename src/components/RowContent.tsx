@@ -14,6 +14,8 @@ export interface RowLabelProps {
 interface RowContentProps extends RowLabelProps {
   value?: string;
   labelColor?: ColorRole;
+  /** Makes a row without a control one VoiceOver element. */
+  accessible?: boolean;
   /** The trailing accessory. */
   children?: ReactNode;
 }
@@ -25,16 +27,23 @@ export function RowContent({
   icon,
   value,
   labelColor,
+  accessible,
   children,
 }: RowContentProps): ReactElement {
   const { colors } = useAppTheme();
   return (
-    <View style={[styles.row, { borderColor: colors.outlineVariant }]}>
+    <View accessible={accessible} style={[styles.row, { borderColor: colors.outlineVariant }]}>
       {icon && <Icon name={icon} size={22} color={labelColor ?? 'primary'} />}
       <View style={styles.text}>
         <View style={styles.labelLine}>
-          <AppText color={labelColor}>{label}</AppText>
-          {value !== undefined && <AppText color="onSurfaceVariant">{value}</AppText>}
+          <AppText color={labelColor} style={styles.label}>
+            {label}
+          </AppText>
+          {value !== undefined && (
+            <AppText color="onSurfaceVariant" style={styles.label}>
+              {value}
+            </AppText>
+          )}
         </View>
         {description !== undefined && (
           <AppText variant="caption" color="onSurfaceVariant">
@@ -57,6 +66,7 @@ const styles = StyleSheet.create({
     borderTopWidth: 1,
   },
   text: { flex: 1 },
+  label: { flexShrink: 1 },
   labelLine: {
     flexDirection: 'row',
     flexWrap: 'wrap',

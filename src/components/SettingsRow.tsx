@@ -26,7 +26,7 @@ export function SettingsRow({
   ...contentProps
 }: SettingsRowProps): ReactElement {
   const { colors } = useAppTheme();
-  if (!onPress) return <RowContent {...contentProps} />;
+  if (!onPress) return <RowContent {...contentProps} accessible />;
 
   const { label, value, description } = contentProps;
   return (

@@ -1,6 +1,7 @@
 import { type ReactElement, useState } from 'react';
 import { StyleSheet, TextInput, type TextInputProps, View } from 'react-native';
 
+import { useAnnouncement } from '../hooks/useAnnouncement';
 import { radii, spacing, typography, useAppTheme } from '../theme';
 import { AppText } from './AppText';
 
@@ -21,6 +22,7 @@ export function TextField({
   const [isFocused, setIsFocused] = useState(false);
   const borderColor = isFocused ? colors.primary : colors.outline;
   const note = error ?? hint;
+  useAnnouncement(error ?? null);
 
   return (
     <View style={styles.field}>

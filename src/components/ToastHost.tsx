@@ -6,6 +6,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { FullWindowOverlay } from 'react-native-screens';
 
 import { toastAtom } from '../atoms/toastAtom';
+import { useDependencies } from '../hooks/useServices';
 import { layout, radii, spacing, useAppTheme } from '../theme';
 import { AppText } from './AppText';
 
@@ -15,6 +16,7 @@ const DURATION_PER_CHARACTER_MS = 70;
 /** Shows the current toast below the header, where the keyboard cannot cover it. */
 export function ToastHost(): ReactElement | null {
   const { colors } = useAppTheme();
+  const { clock } = useDependencies();
   const insets = useSafeAreaInsets();
   const { height } = useWindowDimensions();
   const [toast, setToast] = useAtom(toastAtom);
@@ -23,9 +25,8 @@ export function ToastHost(): ReactElement | null {
     if (!toast) return;
     AccessibilityInfo.announceForAccessibility(toast.text);
     const durationMs = Math.max(MIN_DURATION_MS, toast.text.length * DURATION_PER_CHARACTER_MS);
-    const timeout = setTimeout(() => setToast(null), durationMs);
-    return () => clearTimeout(timeout);
-  }, [toast, setToast]);
+    return clock.startTimer(() => setToast(null), durationMs);
+  }, [clock, toast, setToast]);
 
   // The overlay joins the window when it mounts, so mounting it per toast puts it above any modal.
   if (!toast) return null;

@@ -1,5 +1,5 @@
 export { type ColorRole, fixedColors, gradients } from './colors';
-export { DarkThemeScope } from './DarkThemeScope';
+export { DARK_MODAL_OPTIONS, DarkThemeScope } from './DarkThemeScope';
 export { layout, radii, spacing } from './spacing';
 export { type IconName, ThemeProvider } from './ThemeProvider';
 export {

@@ -8,6 +8,7 @@ import { Icon } from '../../../components/Icon';
 import { Ring } from '../../../components/Ring';
 import { Screen } from '../../../components/Screen';
 import type { ErrorCode } from '../../../core/errors';
+import { useAnnouncement } from '../../../hooks/useAnnouncement';
 import { useServices } from '../../../hooks/useServices';
 import { spacing } from '../../../theme';
 import { useBiometry } from '../hooks/useBiometry';
@@ -21,6 +22,8 @@ export function UnlockPrompt({ errorCode }: UnlockPromptProps): ReactElement {
   const { t } = useTranslation();
   const { appLock } = useServices();
   const biometry = useBiometry();
+  const errorText = errorCode && t(`errors.${errorCode}`);
+  useAnnouncement(errorText);
 
   return (
     <Screen
@@ -41,7 +44,7 @@ export function UnlockPrompt({ errorCode }: UnlockPromptProps): ReactElement {
         {t('settings.appName')}
       </AppText>
       <AppText role={errorCode ? 'alert' : undefined} color="secondary" align="center">
-        {errorCode ? t(`errors.${errorCode}`) : t('settings.appLock.locked')}
+        {errorText ?? t('settings.appLock.locked')}
       </AppText>
     </Screen>
   );

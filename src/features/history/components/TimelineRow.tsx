@@ -8,6 +8,8 @@ import { useFormatters } from '../../../hooks/useFormatters';
 import { spacing, useAppTheme } from '../../../theme';
 
 const GUTTER_WIDTH = 40;
+/** Exceeds any row, which clips it. iOS keeps the path of a '100%' line when a row is recycled. */
+const RAIL_LENGTH = 2000;
 
 interface TimelineRowProps {
   item: TimelineItem;
@@ -50,7 +52,7 @@ export function TimelineRow({ item, children }: TimelineRowProps): ReactElement 
                   x1="50%"
                   x2="50%"
                   y1="0"
-                  y2="100%"
+                  y2={RAIL_LENGTH}
                   stroke={colors.outline}
                   strokeOpacity={0.5}
                   strokeWidth={1.5}

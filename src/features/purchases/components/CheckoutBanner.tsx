@@ -1,6 +1,6 @@
-import { type ReactElement, useEffect } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { AccessibilityInfo, StyleSheet } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { Banner } from '../../../components/Banner';
 import { spacing } from '../../../theme';
@@ -19,13 +19,7 @@ interface CheckoutBannerProps {
 export function CheckoutBanner({ notice }: CheckoutBannerProps): ReactElement {
   const { t } = useTranslation();
   const text = notice.kind === 'error' ? t(`errors.${notice.code}`) : t(`purchases.${notice.kind}`);
-
-  // iOS has no live regions.
-  useEffect(() => {
-    AccessibilityInfo.announceForAccessibility(text);
-  }, [text]);
-
-  return <Banner text={text} {...NOTICE_STYLES[notice.kind]} style={styles.banner} />;
+  return <Banner text={text} isAnnounced {...NOTICE_STYLES[notice.kind]} style={styles.banner} />;
 }
 
 const styles = StyleSheet.create({

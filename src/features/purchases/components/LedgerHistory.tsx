@@ -36,6 +36,7 @@ export function LedgerHistory(): ReactElement | null {
       {rows.slice(0, rowCount).map(({ id, reason, delta, at }) => (
         <RowContent
           key={id}
+          accessible
           icon={REASON_ICONS[reason]}
           label={t(`purchases.history.reason.${reason}`)}
           description={t('purchases.history.time', {

@@ -7,6 +7,7 @@ import { Button } from '../../../components/Button';
 import { Card } from '../../../components/Card';
 import { Icon } from '../../../components/Icon';
 import { getErrorCode } from '../../../core/errors';
+import { useAnnouncement } from '../../../hooks/useAnnouncement';
 import { spacing } from '../../../theme';
 
 interface LoadFailureCardProps {
@@ -18,6 +19,9 @@ interface LoadFailureCardProps {
 export function LoadFailureCard({ error, onRetry }: LoadFailureCardProps): ReactElement {
   const { t } = useTranslation();
   const code = getErrorCode(error);
+  const message = t(`errors.${code}`);
+  useAnnouncement(message);
+
   return (
     <Card style={styles.card}>
       <Icon
@@ -25,7 +29,7 @@ export function LoadFailureCard({ error, onRetry }: LoadFailureCardProps): React
         color="primary"
       />
       <AppText role="alert" align="center" style={styles.message}>
-        {t(`errors.${code}`)}
+        {message}
       </AppText>
       <Button label={t('ui.retry')} isCompact onPress={onRetry} style={styles.retry} />
     </Card>

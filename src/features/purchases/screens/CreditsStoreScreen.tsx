@@ -66,6 +66,7 @@ export function CreditsStoreScreen({ route }: CreditsStoreScreenProps): ReactEle
       {balance === 0 && isForUnlock && (
         <Banner icon="lock-outline" tone="locked" text={t('purchases.credits.needed')} />
       )}
+      <SyncOffNote />
       <OfferList
         label={t('purchases.credits.packs')}
         query={packsQuery}
@@ -75,7 +76,6 @@ export function CreditsStoreScreen({ route }: CreditsStoreScreenProps): ReactEle
         disabled={checkout.isBuying}
         onSelect={selectPack}
       />
-      <SyncOffNote />
       <LedgerHistory />
     </Screen>
   );

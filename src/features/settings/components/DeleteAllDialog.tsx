@@ -2,7 +2,6 @@ import { useMutation } from '@tanstack/react-query';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { AppText } from '../../../components/AppText';
 import { ConfirmDialog } from '../../../components/ConfirmDialog';
 import { getErrorCode } from '../../../core/errors';
 import { eraseAllEntries } from '../../../core/journal/erasure';
@@ -38,17 +37,14 @@ export function DeleteAllDialog({ onClose }: DeleteAllDialogProps): ReactElement
         label: t('settings.deleteAll.inputLabel', { keyword }),
         value: confirmationText,
         onChangeText: setConfirmationText,
+        error: erasure.isError
+          ? `${t('settings.deleteAll.failed')} ${t(`errors.${getErrorCode(erasure.error)}`)}`
+          : undefined,
       }}
       isConfirmDisabled={confirmationText.trim() !== keyword}
       isBusy={erasure.isPending}
       onConfirm={() => erasure.mutate()}
       onCancel={onClose}
-    >
-      {erasure.isError && (
-        <AppText role="alert" variant="caption" color="error" align="center">
-          {t('settings.deleteAll.failed')} {t(`errors.${getErrorCode(erasure.error)}`)}
-        </AppText>
-      )}
-    </ConfirmDialog>
+    />
   );
 }
