@@ -12,10 +12,9 @@ import {
 import { seedEntry } from '../../support/testServices';
 
 // The editor's commands need a native view.
-jest.mock('react-native/Libraries/Utilities/codegenNativeCommands', () => ({
-  __esModule: true,
-  default: ({ supportedCommands }) =>
-    Object.fromEntries(supportedCommands.map((name) => [name, jest.fn()])),
+jest.mock('react-native/Libraries/ReactNative/RendererProxy', () => ({
+  ...jest.requireActual('react-native/Libraries/ReactNative/RendererProxy'),
+  dispatchCommand: jest.fn(),
 }));
 
 async function openComposer(options = {}) {
