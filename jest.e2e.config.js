@@ -4,7 +4,7 @@ module.exports = {
   globalTeardown: '<rootDir>/__tests__/e2e/support/globalTeardown.ts',
   // The app's Babel preset adds helpers, which a function passed to `page.evaluate` cannot reach.
   transform: {
-    '\\.ts$': [
+    '\\.m?ts$': [
       'babel-jest',
       {
         configFile: false,
