@@ -18,7 +18,9 @@ import { syncRoutes } from '../features/sync/routes';
 import { todayRoutes } from '../features/today/routes';
 import { voiceRoutes } from '../features/voice/routes';
 import { useDeviceSetting } from '../hooks/useDeviceSetting';
-import { useNavigationTheme } from '../theme';
+import { useObservableSelector } from '../hooks/useObservable';
+import { useServices } from '../hooks/useServices';
+import { useAppTheme, useNavigationTheme } from '../theme';
 import { EscapableScreen } from './EscapableScreen';
 
 function useHasCompletedOnboarding(): boolean {
@@ -63,6 +65,11 @@ const RootStack = createNativeStackNavigator({
       },
     },
   },
+}).with(function RootStackNavigator({ Navigator }) {
+  const isLocked = useObservableSelector(useServices().appLock, (state) => state.isLocked);
+  const { dark } = useAppTheme();
+  // The screen beneath the dark gate still owns the status bar.
+  return <Navigator screenOptions={{ statusBarStyle: dark || isLocked ? 'light' : 'dark' }} />;
 });
 
 type RootStackType = typeof RootStack;

@@ -1,4 +1,5 @@
 import { getSheetOptions } from '../../components/SheetLayout';
+import { DARK_MODAL_OPTIONS } from '../../theme';
 import { PhotoSourceScreen } from './screens/PhotoSourceScreen';
 import { PhotoViewerScreen } from './screens/PhotoViewerScreen';
 
@@ -6,6 +7,6 @@ export const photoRoutes = {
   PhotoSource: { screen: PhotoSourceScreen, options: getSheetOptions },
   PhotoViewer: {
     screen: PhotoViewerScreen,
-    options: { presentation: 'fullScreenModal', animation: 'fade' },
+    options: { ...DARK_MODAL_OPTIONS, animation: 'fade' },
   },
 } as const;
