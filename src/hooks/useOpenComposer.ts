@@ -4,6 +4,7 @@ import { useSetAtom } from 'jotai';
 import { editSessionAtom } from '../atoms/editSessionAtom';
 import { createEditSession } from '../core/journal/editSession';
 import type { Entry } from '../models/Entry';
+import { isComposerOpen } from './isComposerOpen';
 import { useServices } from './useServices';
 
 export function useOpenComposer(): (entry: Entry) => void {
@@ -13,7 +14,7 @@ export function useOpenComposer(): (entry: Entry) => void {
 
   return (entry) => {
     // A double tap or a pressed reminder must not replace the text being written.
-    if (navigation.getState()?.routes.some((route) => route.name === 'Composer')) return;
+    if (isComposerOpen(navigation)) return;
     setEditSession(createEditSession(services, entry));
     navigation.navigate('Composer');
   };

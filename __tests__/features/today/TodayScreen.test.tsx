@@ -68,6 +68,27 @@ it('opens a new day at midnight', async () => {
   expect(screen.getByRole('button', { name: 'New entry' })).toBeEnabled();
 });
 
+it('turns the ring back to the countdown on a new day', async () => {
+  const app = await renderApp();
+  await pressButton(/until today locks/);
+
+  await app.advanceTime({ days: 1 });
+
+  expect(screen.getByRole('button', { name: /until today locks/ })).toBeOnTheScreen();
+});
+
+it('says "tomorrow" when travel moves an entry\'s lock past midnight', async () => {
+  const app = await renderApp({
+    now: '2027-01-10T10:00:00Z',
+    seed: (services) => writeTestEntry(services, 'text'),
+  });
+
+  app.clock.setTimeZone('Asia/Tokyo');
+  await app.advanceTime({ seconds: 1 });
+
+  expect(screen.getByText('Editable until 5:00 am tomorrow')).toBeOnTheScreen();
+});
+
 it('plays one haptic at the lock', async () => {
   const app = await renderApp({ now: '2027-01-10T19:59:59Z' });
 

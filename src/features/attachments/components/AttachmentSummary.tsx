@@ -14,11 +14,17 @@ const MAX_THUMBNAIL_COUNT_WITHOUT_TEXT = 3;
 
 interface AttachmentSummaryProps {
   content: EntryContent;
+  /** Replaces the place's name. */
+  placeName?: ReactNode;
   /** The snippet, or nothing for an entry without text. */
   children: ReactNode;
 }
 
-export function AttachmentSummary({ content, children }: AttachmentSummaryProps): ReactElement {
+export function AttachmentSummary({
+  content,
+  placeName,
+  children,
+}: AttachmentSummaryProps): ReactElement {
   const { t } = useTranslation();
   const { pictures, voiceNotes } = groupAttachments(content.attachments);
   const [firstVoiceNote] = voiceNotes;
@@ -43,7 +49,11 @@ export function AttachmentSummary({ content, children }: AttachmentSummaryProps)
           {t('attachments.moreVoiceNotes', { count: voiceNotes.length - 1 })}
         </AppText>
       )}
-      {content.location && <PlaceLabel location={content.location} isCompact />}
+      {content.location && (
+        <PlaceLabel location={content.location} isCompact>
+          {placeName}
+        </PlaceLabel>
+      )}
     </View>
   );
 }

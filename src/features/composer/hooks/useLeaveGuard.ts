@@ -3,6 +3,7 @@ import { useState } from 'react';
 
 import type { EditSession } from '../../../core/journal/editSession';
 import { isContentEmpty } from '../../../core/journal/entryContent';
+import { isComposerOpen } from '../../../hooks/isComposerOpen';
 import { useServices } from '../../../hooks/useServices';
 import { useToast } from '../../../hooks/useToast';
 
@@ -24,8 +25,7 @@ export function useLeaveGuard(session: EditSession, commitText: () => Promise<vo
 
   function leave(action: NavigationAction): void {
     // A second tap on Done arrives after the first has closed the Composer.
-    const isOpen = navigation.getState()?.routes.some((route) => route.name === 'Composer');
-    if (isOpen) navigation.dispatch(action);
+    if (isComposerOpen(navigation)) navigation.dispatch(action);
   }
 
   usePreventRemove(true, async ({ data: { action } }) => {

@@ -20,6 +20,8 @@ interface EntryCardProps {
   entry: Entry;
   /** Replaces the time of day. */
   heading?: string;
+  /** Replaces the place's name. */
+  placeName?: ReactNode;
   /** Replaces the snippet. */
   children?: ReactNode;
 }
@@ -27,6 +29,7 @@ interface EntryCardProps {
 export const EntryCard = memo(function EntryCard({
   entry,
   heading,
+  placeName,
   children,
 }: EntryCardProps): ReactElement {
   const { t } = useTranslation();
@@ -52,11 +55,11 @@ export const EntryCard = memo(function EntryCard({
           </AppText>
           <Badge {...badge} />
         </PressableOpacity>
-        <AttachmentSummary content={entry}>
+        <AttachmentSummary content={entry} placeName={placeName}>
           {children ??
             (snippet.length > 0 && <RichText runs={snippet} variant="snippet" numberOfLines={3} />)}
         </AttachmentSummary>
-        <EntryLabels entry={entry} />
+        <EntryLabels entry={entry} showsVersionCount />
       </Card>
     </PressableOpacity>
   );

@@ -7,12 +7,17 @@ import type { Entry } from '../../../models/Entry';
 
 interface EntryLabelsProps {
   entry: Entry;
+  /** For a card. Entry Detail lists the other versions instead. */
+  showsVersionCount?: boolean;
 }
 
 /** Says when an entry is not simply what was written on its day. */
-export function EntryLabels({ entry }: EntryLabelsProps): ReactElement | null {
+export function EntryLabels({
+  entry,
+  showsVersionCount = false,
+}: EntryLabelsProps): ReactElement | null {
   const { t } = useTranslation();
-  const otherVersionCount = entry.otherVersions.length;
+  const otherVersionCount = showsVersionCount ? entry.otherVersions.length : 0;
   const labels = [
     entry.source !== 'written' && t(`journal.entry.${entry.source}`),
     wasEditedAfterLock(entry) && t('journal.entry.editedAfterLock'),

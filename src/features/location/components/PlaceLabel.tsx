@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
@@ -12,9 +12,15 @@ interface PlaceLabelProps {
   location: Location;
   /** One line, with the coordinates only when the place has no name. */
   isCompact?: boolean;
+  /** Replaces the name. */
+  children?: ReactNode;
 }
 
-export function PlaceLabel({ location, isCompact = false }: PlaceLabelProps): ReactElement {
+export function PlaceLabel({
+  location,
+  isCompact = false,
+  children,
+}: PlaceLabelProps): ReactElement {
   const { t } = useTranslation();
   const { placeName } = location;
   const coordinatesText = isCompact && placeName !== '' ? null : formatCoordinates(location, t);
@@ -29,7 +35,7 @@ export function PlaceLabel({ location, isCompact = false }: PlaceLabelProps): Re
             color="onSurfaceVariant"
             numberOfLines={isCompact ? 1 : undefined}
           >
-            {placeName}
+            {children ?? placeName}
           </AppText>
         )}
         {coordinatesText !== null && (

@@ -1,4 +1,5 @@
-import { type ReactElement, useState } from 'react';
+import { useFocusEffect } from '@react-navigation/native';
+import { type ReactElement, useCallback, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
@@ -28,6 +29,8 @@ export function LockRing({ today }: LockRingProps): ReactElement {
   const { data: streak = 0, isError, refetch } = useCurrentStreakQuery();
   const remainingMinutes = useRemainingMinutes(today.lockAt);
   const [showsStreak, setShowsStreak] = useState(false);
+
+  useFocusEffect(useCallback(() => () => setShowsStreak(false), []));
 
   const isClosed = remainingMinutes === 0;
   const tone = isClosed ? 'closed' : 'open';

@@ -39,7 +39,7 @@ export function TodayScreen(): ReactElement {
     >
       <ClockBanner />
       <SyncBanner />
-      <LockRing today={today} />
+      <LockRing key={today.dayKey} today={today} />
       <WeekDots todayKey={today.dayKey} />
       <TodayEntries today={today} />
       <OnThisDaySection dayKey={today.dayKey} />
