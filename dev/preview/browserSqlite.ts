@@ -27,6 +27,8 @@ export function createBrowserSqlite(): BrowserSqlite {
   return {
     async openConnection() {
       const connection = await openNativeSqlConnection();
+      // The browser's VFS has no shared memory, so the write-ahead log needs an exclusive lock.
+      await connection.execute('PRAGMA locking_mode = EXCLUSIVE', []);
       return {
         close: connection.close,
         async execute(sql, parameters) {
