@@ -6,6 +6,8 @@ import { MIGRATIONS } from './migrations';
 const PRAGMAS = [
   'journal_mode = WAL',
   'synchronous = FULL',
+  // On iOS, fsync does not flush the drive's cache, so a power loss could corrupt a checkpoint.
+  'checkpoint_fullfsync = ON',
   'foreign_keys = ON',
   'secure_delete = ON',
 ];
