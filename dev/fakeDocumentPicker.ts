@@ -1,7 +1,8 @@
-import { v4 as createUuid } from 'uuid';
-
 import type { DocumentPicker } from '../src/core/platform/DocumentPicker';
 import type { DevFileStore } from './fakeFileStore';
+
+/** Outside the app's directories, like a file in the Files app. Each pick replaces it. */
+const PICKED_PATH = '/Documents/picked-document';
 
 export interface SelectedFile {
   name: string;
@@ -26,9 +27,8 @@ export function createFakeDocumentPicker(
       const file = nextFile ?? (await promptForFile());
       nextFile = null;
       if (!file) return null;
-      const path = `${fileStore.temporaryDirectory}/picked-${createUuid()}`;
-      await fileStore.writeBytes(path, file.bytes);
-      return { path, name: file.name, release: () => fileStore.deletePath(path) };
+      await fileStore.writeBytes(PICKED_PATH, file.bytes);
+      return { path: PICKED_PATH, name: file.name };
     },
   };
 }

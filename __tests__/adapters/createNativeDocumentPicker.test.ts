@@ -30,9 +30,7 @@ it('decodes the URI into a path', async () => {
 });
 
 it('does not call releaseSecureAccess, which traps outside the main queue', async () => {
-  const document = await picker.pickZipFile();
-
-  await document?.release();
+  await picker.pickZipFile();
 
   expect(releaseSecureAccess).not.toHaveBeenCalled();
 });

@@ -8,13 +8,9 @@ async function openZipFile(): Promise<PickedDocument> {
   // 'open' reads the file in place; 'import' would first copy a multi-gigabyte archive.
   const [{ uri, name, error }] = await pick({ mode: 'open', type: types.zip });
   if (error) throw new Error(error);
-  return {
-    path: convertFileUriToPath(uri),
-    name: name ?? '',
-    // `releaseSecureAccess` calls a main-actor method from a background queue, which traps in the
-    // library's Swift 6 mode. iOS ends the access when the process exits.
-    release: async () => undefined,
-  };
+  // iOS ends the access when the process exits. `releaseSecureAccess` calls a main-actor method
+  // from a background queue, which traps in the library's Swift 6 mode.
+  return { path: convertFileUriToPath(uri), name: name ?? '' };
 }
 
 export function createNativeDocumentPicker(): DocumentPicker {

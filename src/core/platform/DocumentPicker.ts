@@ -1,8 +1,7 @@
 export interface PickedDocument {
-  /** Readable until `release` is called. The file belongs to the user and is never modified. */
+  /** The file belongs to the user and is never modified. */
   path: string;
   name: string;
-  release(): Promise<void>;
 }
 
 export interface DocumentPicker {

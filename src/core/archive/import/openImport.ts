@@ -30,10 +30,7 @@ async function inspectDocument(
     return {
       preview: { ...preview, fileName },
       addToJournal: (addOptions) => addToJournal(services, archive, addOptions),
-      async discard() {
-        await fileStore.deletePath(contentsDirectory);
-        await pickedDocument.release();
-      },
+      discard: () => fileStore.deletePath(contentsDirectory),
     };
   });
 }
@@ -46,10 +43,5 @@ export async function openImport(
   const pickedDocument = await services.dependencies.documentPicker.pickZipFile();
   if (!pickedDocument) return null;
   options.onProgress({ stage: 'reading', fraction: 0 });
-  try {
-    return await inspectDocument(services, pickedDocument, options);
-  } catch (error) {
-    await pickedDocument.release();
-    throw error;
-  }
+  return inspectDocument(services, pickedDocument, options);
 }
