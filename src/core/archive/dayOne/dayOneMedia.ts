@@ -1,11 +1,14 @@
 import { v4 as createUuid } from 'uuid';
 
-import type { Attachment, AttachmentKind } from '../../../models/Attachment';
+import type { AttachmentKind } from '../../../models/Attachment';
 import type { DayKey } from '../../../models/Time';
+import type { CapturedMedia } from '../../attachments/attachmentEdits';
 import type { CoreServices } from '../../coreServices';
+import { getFileExtension } from '../../media/mediaProcessing';
 import { storePhoto } from '../../photo/storePhoto';
 import { storeVideo } from '../../squope/storeVideo';
 import { convertLevelToPeak, MAX_PEAK_COUNT } from '../../voice/peaks';
+import { createVoiceMedia } from '../../voice/voiceMedia';
 import type { ArchiveIssue } from '../archiveTypes';
 import type { ArchiveFile } from '../import/archiveIndex';
 import type { DayOneEntry, DayOneMediaItem } from './dayOneSchemas';
@@ -24,8 +27,6 @@ export interface DayOneMedia {
   name: string;
   file: ArchiveFile;
 }
-
-type StoredMedia = Omit<Attachment, 'id' | 'entryId'>;
 
 function getItemName(item: DayOneMediaItem): string | undefined {
   return item.pdfName ?? item.filename ?? item.identifier ?? item.md5;
@@ -67,23 +68,14 @@ export function locateMedia(
   return { media, issues };
 }
 
-async function storeAudio(
-  services: CoreServices,
-  path: string,
-  extension: string,
-): Promise<StoredMedia> {
+async function storeAudio(services: CoreServices, path: string): Promise<CapturedMedia> {
   const { mediaProcessor } = services.dependencies;
   const { durationSec, levelsDb } = await mediaProcessor.inspectAudio(path, MAX_PEAK_COUNT);
-  return {
-    kind: 'voice',
-    localPath: await services.media.storeFile(path, extension),
-    thumbnailPath: null,
+  return createVoiceMedia({
+    localPath: await services.media.storeFile(path, getFileExtension(path)),
     durationSec,
     waveform: levelsDb.map(convertLevelToPeak),
-    split: false,
-    width: 0,
-    height: 0,
-  };
+  });
 }
 
 /** Re-encodes a photo, and keeps the bytes of a video or a recording. */
@@ -91,7 +83,7 @@ export async function storeMedia(
   services: CoreServices,
   { kind, file }: DayOneMedia,
   contentsDirectory: string,
-): Promise<StoredMedia> {
+): Promise<CapturedMedia> {
   const sourcePath = `${contentsDirectory}/${file.entryPath}`;
   if (kind === 'photo') return storePhoto(services, sourcePath);
 
@@ -101,6 +93,6 @@ export async function storeMedia(
   const copyPath = `${contentsDirectory}/${createUuid()}.${extension}`;
   await services.dependencies.fileStore.copyFile(sourcePath, copyPath);
   return kind === 'voice'
-    ? storeAudio(services, copyPath, extension)
+    ? storeAudio(services, copyPath)
     : storeVideo(services, copyPath, { split: false });
 }

@@ -2,6 +2,7 @@ import { v4 as createUuid } from 'uuid';
 
 import type { CoreServices } from '../../coreServices';
 import { getErrorCode } from '../../errors';
+import { listAllAttachments } from '../../journal/entryContent';
 import type { TaskOptions } from '../archiveTypes';
 import { assertFreeSpace } from '../workDirectory';
 import type {
@@ -64,9 +65,7 @@ export async function addToJournal(
     if (!entry) return;
     unsavedEntries.push(entry);
     // Media is slow to prepare, so its entry is committed at once and never prepared twice.
-    const hasMedia = [entry, ...entry.otherVersions].some(
-      ({ attachments }) => attachments.length > 0,
-    );
+    const hasMedia = listAllAttachments(entry).length > 0;
     if (hasMedia || unsavedEntries.length >= ENTRIES_PER_TRANSACTION) await commitEntries();
   }
 

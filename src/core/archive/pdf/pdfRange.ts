@@ -1,3 +1,4 @@
+import { findJournalRange } from '../../browse/calendar';
 import { IS_VISIBLE } from '../../journal/entryRepository';
 import type { SqlReader } from '../../storage/database';
 import type { DayRange } from '../archiveTypes';
@@ -35,9 +36,6 @@ export async function measurePdfRange(
 
 /** The first and last days that have entries, or null for an empty journal. */
 export async function getJournalRange(reader: SqlReader): Promise<DayRange | null> {
-  const selectDayKey = 'SELECT day_key FROM day_records WHERE entry_count > 0 ORDER BY day_key';
-  const [range] = await reader.query<DayRange>(
-    `SELECT (${selectDayKey} LIMIT 1) AS startDayKey, (${selectDayKey} DESC LIMIT 1) AS endDayKey`,
-  );
-  return range?.startDayKey ? range : null;
+  const range = await findJournalRange(reader);
+  return range && { startDayKey: range.firstDayKey, endDayKey: range.lastDayKey };
 }
