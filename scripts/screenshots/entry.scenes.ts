@@ -66,11 +66,11 @@ export const scenes: Scene[] = [
   {
     name: 'detail-unlocked',
     async prepare(page) {
-      await openNewEntry(page, EXTENDED_TEXT);
-      await passLockTime(page);
       await page.evaluate(() =>
         window.inkset.services.purchases.buyProduct('app.inkset.journal.credits.1'),
       );
+      await openNewEntry(page, EXTENDED_TEXT);
+      await passLockTime(page);
       await pressButton(page, 'Unlock for 24h (1 credit)');
       await pressButton(page, 'Unlock');
       await page.getByRole('button', { name: 'Edit', exact: true }).waitFor();

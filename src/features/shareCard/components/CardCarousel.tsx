@@ -8,7 +8,7 @@ import { layout, spacing } from '../../../theme';
 import { useCarouselGesture } from '../hooks/useCarouselGesture';
 import { CardSlide } from './CardSlide';
 
-const MIN_CAROUSEL_HEIGHT = 300;
+const MIN_CAROUSEL_HEIGHT = 260;
 
 /** Leaves the neighboring cards in view on a tall phone. */
 const MAX_WIDTH_RATIO = 0.72;

@@ -9,15 +9,18 @@ import type { CardOptionsState } from '../hooks/useCardContent';
 
 interface CardOptionsProps {
   options: CardOptionsState;
+  /** The file is on this device, but cannot be decoded. */
+  hasPhotoFailed: boolean;
   disabled: boolean;
 }
 
-export function CardOptions({ options, disabled }: CardOptionsProps): ReactElement {
+export function CardOptions({ options, hasPhotoFailed, disabled }: CardOptionsProps): ReactElement {
   const { t } = useTranslation();
   const isPhotoMissing = options.photoAvailability === 'missing';
+  const photoNote = t(isPhotoMissing ? 'cards.photoMissing' : 'cards.photoFailed');
   return (
     <View style={styles.options}>
-      <SettingsSection footer={isPhotoMissing ? t('cards.photoMissing') : undefined}>
+      <SettingsSection footer={isPhotoMissing || hasPhotoFailed ? photoNote : undefined}>
         <SwitchRow
           label={t('cards.includeDate')}
           value={options.includesDate}

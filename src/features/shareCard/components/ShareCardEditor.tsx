@@ -2,7 +2,6 @@ import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Badge } from '../../../components/Badge';
-import { Banner } from '../../../components/Banner';
 import { Screen } from '../../../components/Screen';
 import type { Entry } from '../../../models/Entry';
 import { useShareCard } from '../hooks/useShareCard';
@@ -38,17 +37,13 @@ export function ShareCardEditor({ entry, header }: ShareCardEditorProps): ReactE
   }
 
   const footer = (
-    <>
-      {pictureStatus === 'failed' && (
-        <Banner tone="error" icon="image-broken-variant" text={t('cards.photoFailed')} />
-      )}
-      <ShareActions
-        busyTarget={card.busyTarget}
-        disabled={pictureStatus !== 'ready'}
-        onShare={card.shareCard}
-      />
-    </>
+    <ShareActions
+      busyTarget={card.busyTarget}
+      disabled={pictureStatus !== 'ready'}
+      onShare={card.shareCard}
+    />
   );
+
   return (
     <Screen header={header} footer={footer}>
       <CardCarousel
@@ -66,7 +61,11 @@ export function ShareCardEditor({ entry, header }: ShareCardEditorProps): ReactE
         )}
       />
       <CardStylePicker {...selectionProps} />
-      <CardOptions options={card.options} disabled={isSharing} />
+      <CardOptions
+        options={card.options}
+        hasPhotoFailed={pictureStatus === 'failed'}
+        disabled={isSharing}
+      />
     </Screen>
   );
 }

@@ -4,7 +4,8 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { AppText } from '../../../components/AppText';
-import { ErrorState } from '../../../components/ErrorState';
+import { Banner } from '../../../components/Banner';
+import { getErrorCode } from '../../../core/errors';
 import type { Today } from '../../../core/journal/today';
 import { useDayEntriesQuery } from '../../../hooks/journalQueries';
 import { useFormatters } from '../../../hooks/useFormatters';
@@ -25,7 +26,16 @@ export function TodayEntries({ today }: TodayEntriesProps): ReactNode {
   // The week's dots and the streak have no Retry of their own.
   const refetchScreen = () => queryClient.refetchQueries({ queryKey: ['entries'], type: 'active' });
 
-  if (error) return <ErrorState error={error} onRetry={refetchScreen} />;
+  if (error) {
+    return (
+      <Banner
+        tone="error"
+        icon="alert-circle-outline"
+        text={t(`errors.${getErrorCode(error)}`)}
+        action={{ label: t('ui.retry'), onPress: refetchScreen }}
+      />
+    );
+  }
   if (!entries) return <EntryCardSkeleton />;
   if (entries.length === 0) {
     return (
