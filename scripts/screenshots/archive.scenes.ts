@@ -91,6 +91,15 @@ export const scenes: Scene[] = [
     },
   },
   {
+    name: 'archive-export-failed',
+    hasSampleJournal: true,
+    async prepare(page) {
+      await page.evaluate(() => window.inkset.dependencies.fileStore.setFreeSpaceBytes(0));
+      await openScreen(page, 'Export journal', /^Export \d+ entries/);
+      await page.getByText('The export didn’t finish').waitFor();
+    },
+  },
+  {
     name: 'archive-pdf',
     hasSampleJournal: true,
     prepare: (page) => openScreen(page, 'Make a PDF'),

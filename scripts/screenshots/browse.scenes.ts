@@ -12,13 +12,27 @@ async function searchFor(page: Page, query: string): Promise<void> {
   await page.getByRole('searchbox').fill(query);
 }
 
+async function failReads(page: Page): Promise<void> {
+  await page.getByText('Nothing written today').waitFor();
+  await page.evaluate(() => window.inkset.dependencies.sqlite.setFailureMode('reads'));
+}
+
 export const scenes: Scene[] = [
+  {
+    name: 'history-loading',
+    async prepare(page) {
+      await page.getByText('Nothing written today').waitFor();
+      await page.evaluate(() => {
+        window.inkset.services.database.query = () => new Promise<never>(() => undefined);
+      });
+      await pressButton(page, 'History');
+    },
+  },
   { name: 'history-empty', prepare: (page) => pressButton(page, 'History') },
   {
     name: 'history-error',
     async prepare(page) {
-      await page.getByText('Nothing written today').waitFor();
-      await page.evaluate(() => window.inkset.dependencies.sqlite.setFailureMode('reads'));
+      await failReads(page);
       await pressButton(page, 'History');
     },
   },
@@ -66,6 +80,13 @@ export const scenes: Scene[] = [
     async prepare(page) {
       await searchFor(page, 'ridge');
       await page.getByRole('switch', { name: 'Photo' }).click();
+    },
+  },
+  {
+    name: 'search-error',
+    async prepare(page) {
+      await failReads(page);
+      await searchFor(page, 'lemon');
     },
   },
   { name: 'search-no-results', prepare: (page) => searchFor(page, 'zeppelin') },

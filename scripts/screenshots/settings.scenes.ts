@@ -33,6 +33,13 @@ export const scenes: Scene[] = [
     },
   },
   {
+    name: 'settings-scrolled',
+    async prepare(page) {
+      await openSettings(page);
+      await page.getByText('Delete all entries').scrollIntoViewIfNeeded();
+    },
+  },
+  {
     name: 'settings-not-enrolled',
     async prepare(page) {
       await page.evaluate(() =>
@@ -80,6 +87,16 @@ export const scenes: Scene[] = [
     async prepare(page) {
       await openSettings(page, 'Delete all entries');
       await page.getByRole('textbox').fill('DELETE');
+    },
+  },
+  {
+    name: 'settings-delete-all-failed',
+    async prepare(page) {
+      await openSettings(page, 'Delete all entries');
+      await page.getByRole('textbox').fill('DELETE');
+      await page.evaluate(() => window.inkset.dependencies.sqlite.setFailureMode('writes'));
+      await pressButton(page, 'Delete everything');
+      await page.getByRole('alert').waitFor();
     },
   },
   { name: 'gate-locked', prepare: (page) => showGate(page, 'cancel') },

@@ -8,6 +8,9 @@ import { Icon } from './Icon';
 import { PressableOpacity } from './PressableOpacity';
 import { type Tone, TONE_COLORS } from './tones';
 
+/** A banner can be in a fixed footer, which must leave room for the content. */
+const MAX_FONT_SCALE = 1.6;
+
 interface BannerProps {
   text: string;
   icon: IconName;
@@ -34,12 +37,23 @@ export function Banner({
     <View style={[styles.banner, { backgroundColor: colors[fill] }, style]}>
       <Icon name={icon} size={20} color={content} />
       <View style={styles.body}>
-        <AppText role="alert" variant="label" color={content} style={styles.text}>
+        <AppText
+          role="alert"
+          maxFontSizeMultiplier={MAX_FONT_SCALE}
+          variant="label"
+          color={content}
+          style={styles.text}
+        >
           {text}
         </AppText>
         {action && (
           <PressableOpacity onPress={() => action.onPress()} style={styles.action}>
-            <AppText variant="label" color={content} style={styles.actionLabel}>
+            <AppText
+              maxFontSizeMultiplier={MAX_FONT_SCALE}
+              variant="label"
+              color={content}
+              style={styles.actionLabel}
+            >
               {action.label}
             </AppText>
           </PressableOpacity>
@@ -52,9 +66,9 @@ export function Banner({
 const styles = StyleSheet.create({
   banner: {
     flexDirection: 'row',
-    alignItems: 'center',
     gap: spacing.md,
     paddingHorizontal: spacing.lg,
+    paddingVertical: spacing.md,
     borderRadius: radii.tile,
   },
   // The action drops below a text that does not fit beside it.
@@ -62,16 +76,16 @@ const styles = StyleSheet.create({
     flex: 1,
     flexDirection: 'row',
     flexWrap: 'wrap',
-    alignItems: 'center',
     justifyContent: 'space-between',
     columnGap: spacing.md,
+    rowGap: spacing.xs,
   },
-  text: { flexShrink: 1, paddingVertical: spacing.md, fontWeight: '400' },
+  text: { flexShrink: 1, fontWeight: '400' },
+  // The padding makes a 44-point target, and the margin keeps it out of the layout.
   action: {
     minWidth: layout.touchTarget,
-    minHeight: layout.touchTarget,
-    paddingVertical: spacing.sm,
-    justifyContent: 'center',
+    paddingVertical: spacing.md,
+    marginVertical: -spacing.md,
   },
   actionLabel: { textDecorationLine: 'underline' },
 });

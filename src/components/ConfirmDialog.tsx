@@ -111,7 +111,14 @@ export function ConfirmDialog({
 }
 
 const styles = StyleSheet.create({
-  dialog: { width: 320, padding: 0, borderRadius: radii.sheet, borderWidth: 1 },
+  dialog: {
+    width: 320,
+    padding: 0,
+    borderRadius: radii.sheet,
+    borderWidth: 1,
+    // The library's fixed backdrop is too faint to separate a dark dialog from the screen.
+    boxShadow: '0 12px 64px rgba(0, 0, 0, 0.45)',
+  },
   emptyHeader: { margin: 0 },
   scroll: { flexGrow: 0 },
   content: { padding: spacing.xl, paddingTop: spacing.xxl, gap: spacing.lg },

@@ -1,8 +1,17 @@
 import type { ReactElement, ReactNode } from 'react';
-import { ScrollView, type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
+import {
+  ScrollView,
+  type ScrollViewProps,
+  type StyleProp,
+  StyleSheet,
+  View,
+  type ViewStyle,
+} from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { layout, spacing, useAppTheme } from '../theme';
+
+const SCROLL_EVENT_INTERVAL_MS = 16;
 
 interface ScreenProps {
   /** Fixed above the content. */
@@ -14,6 +23,7 @@ interface ScreenProps {
   /** False gives the children the remaining height without padding, for a list or an editor. */
   isScrollable?: boolean;
   contentStyle?: StyleProp<ViewStyle>;
+  onScroll?: ScrollViewProps['onScroll'];
   children: ReactNode;
 }
 
@@ -24,6 +34,7 @@ export function Screen({
   backdrop,
   isScrollable = true,
   contentStyle,
+  onScroll,
   children,
 }: ScreenProps): ReactElement {
   const { colors } = useAppTheme();
@@ -45,6 +56,8 @@ export function Screen({
             automaticallyAdjustKeyboardInsets
             keyboardDismissMode="interactive"
             keyboardShouldPersistTaps="handled"
+            onScroll={onScroll}
+            scrollEventThrottle={SCROLL_EVENT_INTERVAL_MS}
             contentContainerStyle={[
               styles.column,
               styles.scrollContent,

@@ -1,8 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
-import type { ReactElement, ReactNode } from 'react';
+import { type ReactElement, type ReactNode, useState } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { spacing } from '../theme';
+import { spacing, typography } from '../theme';
 import { AppText } from './AppText';
 import { Header } from './Header';
 import { Screen } from './Screen';
@@ -15,11 +15,21 @@ interface SettingsPageProps {
   children: ReactNode;
 }
 
-/** A pushed screen with a back button, a large title and an optional introduction. */
+/** A pushed screen with a back button and a large title, which moves to the header on scrolling. */
 export function SettingsPage({ title, intro, footer, children }: SettingsPageProps): ReactElement {
   const navigation = useNavigation();
+  const [isTitleScrolledOut, setIsTitleScrolledOut] = useState(false);
+
   return (
-    <Screen header={<Header onBack={() => navigation.goBack()} />} footer={footer}>
+    <Screen
+      header={
+        <Header onBack={() => navigation.goBack()} title={isTitleScrolledOut ? title : undefined} />
+      }
+      footer={footer}
+      onScroll={({ nativeEvent }) =>
+        setIsTitleScrolledOut(nativeEvent.contentOffset.y > typography.title.fontSize)
+      }
+    >
       <ScreenTitle title={title} />
       {intro !== undefined && (
         <AppText color="onSurfaceVariant" style={styles.intro}>

@@ -1,4 +1,4 @@
-export { type ColorRole, fixedColors, gradients } from './colors';
+export { type ColorRole, darkColors, fixedColors, gradients, lightColors } from './colors';
 export { DARK_MODAL_OPTIONS, DarkThemeScope } from './DarkThemeScope';
 export { layout, radii, spacing } from './spacing';
 export { type IconName, ThemeProvider } from './ThemeProvider';

@@ -13,7 +13,7 @@ import { LoadFailureCard } from './LoadFailureCard';
 
 const PAGE_SIZE = 20;
 const REASON_ICONS = {
-  purchase: 'key-plus',
+  purchase: 'key-outline',
   spend: 'lock-open-variant-outline',
   refund: 'arrow-u-left-top',
 } as const;

@@ -31,7 +31,8 @@ export function PaywallLayout({
   const navigation = useNavigation();
   const { LinearGradient } = useNativeViews();
   const { colors } = useAppTheme();
-  const ringSize = useWindowDimensions().height < MIN_REGULAR_HEIGHT ? 72 : 136;
+  const { height, fontScale } = useWindowDimensions();
+  const ringSize = height < MIN_REGULAR_HEIGHT * fontScale ? 64 : 124;
 
   return (
     <Screen
@@ -50,7 +51,13 @@ export function PaywallLayout({
         <Ring progress={ringProgress} size={ringSize}>
           <Icon name="infinity" size={ringSize * 0.38} color="primary" />
         </Ring>
-        <AppText variant="title" role="heading" align="center">
+        <AppText
+          variant="title"
+          role="heading"
+          align="center"
+          maxFontSizeMultiplier={1.15}
+          style={styles.title}
+        >
           {title}
         </AppText>
         <AppText
@@ -71,5 +78,6 @@ const styles = StyleSheet.create({
   backdrop: { flex: 1 },
   content: { justifyContent: 'center', gap: spacing.xxl },
   hero: { alignItems: 'center', gap: spacing.md },
+  title: { marginTop: spacing.sm },
   message: { maxWidth: 320 },
 });

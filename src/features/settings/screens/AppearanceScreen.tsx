@@ -1,19 +1,14 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 
-import { ChoiceRow } from '../../../components/ChoiceRow';
 import { SettingsPage } from '../../../components/SettingsPage';
 import { SettingsSection } from '../../../components/SettingsSection';
 import { useDeviceSetting } from '../../../hooks/useDeviceSetting';
 import { useServices } from '../../../hooks/useServices';
-import { type Appearance, APPEARANCES } from '../../../models/Settings';
-import type { IconName } from '../../../theme';
-
-const APPEARANCE_ICONS: Record<Appearance, IconName> = {
-  system: 'theme-light-dark',
-  light: 'white-balance-sunny',
-  dark: 'weather-night',
-};
+import { APPEARANCES } from '../../../models/Settings';
+import { spacing } from '../../../theme';
+import { AppearanceOption } from '../components/AppearanceOption';
 
 export function AppearanceScreen(): ReactElement {
   const { t } = useTranslation();
@@ -23,16 +18,21 @@ export function AppearanceScreen(): ReactElement {
   return (
     <SettingsPage title={t('settings.appearance.title')}>
       <SettingsSection footer={t('settings.appearance.footer')}>
-        {APPEARANCES.map((appearance) => (
-          <ChoiceRow
-            key={appearance}
-            icon={APPEARANCE_ICONS[appearance]}
-            label={t(`settings.appearance.${appearance}`)}
-            isSelected={appearance === selectedAppearance}
-            onPress={() => settings.updateSettings({ appearance })}
-          />
-        ))}
+        <View role="radiogroup" style={styles.options}>
+          {APPEARANCES.map((appearance) => (
+            <AppearanceOption
+              key={appearance}
+              appearance={appearance}
+              isSelected={appearance === selectedAppearance}
+              onPress={() => settings.updateSettings({ appearance })}
+            />
+          ))}
+        </View>
       </SettingsSection>
     </SettingsPage>
   );
 }
+
+const styles = StyleSheet.create({
+  options: { flexDirection: 'row', paddingVertical: spacing.xl },
+});

@@ -33,7 +33,7 @@ export function SettingsScreen(): ReactElement {
       </SettingsSection>
       <SettingsSection title={t('settings.sections.app')}>
         <SettingsRow
-          icon="theme-light-dark"
+          icon="circle-half-full"
           label={t('settings.appearance.title')}
           value={t(`settings.appearance.${appearance}`)}
           onPress={() => navigation.navigate('Appearance')}
