@@ -8,6 +8,9 @@ import { AppText } from './AppText';
 import { Button } from './Button';
 import { TextField } from './TextField';
 
+const MAX_HEIGHT_RATIO = 0.8;
+const MAX_HEIGHT_RATIO_ABOVE_KEYBOARD = 0.58;
+
 interface ConfirmDialogProps {
   visible: boolean;
   title: string;
@@ -45,6 +48,7 @@ export function ConfirmDialog({
   if (!visible) return null;
 
   const surfaceStyle = { backgroundColor: colors.surface };
+  const maxHeightRatio = input ? MAX_HEIGHT_RATIO_ABOVE_KEYBOARD : MAX_HEIGHT_RATIO;
   const requestClose = () => {
     if (!isBusy) onCancel();
   };
@@ -59,14 +63,15 @@ export function ConfirmDialog({
       blurStyle={surfaceStyle}
       headerStyle={styles.emptyHeader}
     >
-      <ScrollView
+      <View
         onAccessibilityEscape={requestClose}
-        alwaysBounceVertical={false}
-        keyboardShouldPersistTaps="handled"
-        style={[styles.scroll, { maxHeight: height * (input ? 0.55 : 0.8) }]}
-        contentContainerStyle={styles.content}
+        style={[styles.content, { maxHeight: height * maxHeightRatio }]}
       >
-        <View style={styles.group}>
+        <ScrollView
+          alwaysBounceVertical={false}
+          style={styles.scroll}
+          contentContainerStyle={styles.group}
+        >
           <AppText variant="sectionTitle" role="heading" align="center">
             {title}
           </AppText>
@@ -75,7 +80,7 @@ export function ConfirmDialog({
               {message}
             </AppText>
           )}
-        </View>
+        </ScrollView>
         {input && (
           <TextField
             {...input}
@@ -105,7 +110,7 @@ export function ConfirmDialog({
             />
           )}
         </View>
-      </ScrollView>
+      </View>
     </Dialog.Container>
   );
 }
@@ -120,6 +125,7 @@ const styles = StyleSheet.create({
     boxShadow: '0 12px 64px rgba(0, 0, 0, 0.45)',
   },
   emptyHeader: { margin: 0 },
+  // Only the text scrolls, so that the field and the buttons stay visible at large text sizes.
   scroll: { flexGrow: 0 },
   content: { padding: spacing.xl, paddingTop: spacing.xxl, gap: spacing.lg },
   group: { gap: spacing.sm },

@@ -16,7 +16,12 @@ export function ScreenTitle({ title, overline, trailing }: ScreenTitleProps): Re
     <View style={styles.row}>
       <View style={styles.text}>
         {overline !== undefined && (
-          <AppText variant="overline" color="onSurfaceVariant" style={styles.overline}>
+          <AppText
+            variant="overline"
+            color="onSurfaceVariant"
+            maxFontSizeMultiplier={1.3}
+            style={styles.overline}
+          >
             {overline}
           </AppText>
         )}

@@ -2,6 +2,7 @@ import '@shopify/flash-list/jestSetup';
 
 import { fireEvent, screen } from '@testing-library/react-native';
 
+import { lightColors } from '../../../src/theme';
 import { pressButton, renderApp, runAndFlush } from '../../support/renderApp';
 import { createPlaceFields } from '../../support/search';
 import { seedEntry, writeTestEntry } from '../../support/testServices';
@@ -139,6 +140,16 @@ describe('Search', () => {
 
     expect(screen.getByText('Bought lemons')).toBeOnTheScreen();
     expect(screen.queryByText('Sardines')).not.toBeOnTheScreen();
+  });
+
+  it('highlights a match in the place name', async () => {
+    await renderJournal();
+
+    await searchFor('port');
+
+    expect(screen.getByText('Porto')).toHaveStyle({
+      backgroundColor: lightColors.primaryContainer,
+    });
   });
 
   it('lists the entries of a filter without a query', async () => {

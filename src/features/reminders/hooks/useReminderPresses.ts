@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useEffect, useEffectEvent } from 'react';
 
+import { isComposerOpen } from '../../../hooks/isComposerOpen';
 import { useObservableSelector } from '../../../hooks/useObservable';
 import { useServices } from '../../../hooks/useServices';
 
@@ -10,8 +11,7 @@ export function useReminderPresses(onPress: () => void): void {
   const isLocked = useObservableSelector(appLock, (state) => state.isLocked);
   const navigation = useNavigation();
   const handlePress = useEffectEvent(() => {
-    const isComposerOpen = navigation.getState()?.routes.some(({ name }) => name === 'Composer');
-    if (!isComposerOpen) onPress();
+    if (!isComposerOpen(navigation)) onPress();
   });
 
   useEffect(() => {
