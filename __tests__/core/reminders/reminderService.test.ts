@@ -54,6 +54,19 @@ it('delivers five reminders to an app that stays unopened for five days', async 
   expect(dueReminders).toHaveLength(5);
 });
 
+it("schedules the later days when today's time passes during scheduling", async () => {
+  const { clock, device, reminders } = await startTestServices({ now: '2027-01-10T18:59:59Z' });
+  jest.spyOn(device.reminders, 'getScheduledIds').mockImplementationOnce(async () => {
+    clock.advanceTime({ seconds: 1 });
+    return [];
+  });
+  const schedule = jest.spyOn(device.reminders, 'schedule');
+
+  await reminders.enableReminders(60);
+
+  expect(schedule.mock.calls[0]![0]).toBe(Date.parse('2027-01-11T19:00:00Z'));
+});
+
 it('uses fixed text without journal content', async () => {
   const services = await startWithReminders();
   await writeTestEntry(services, 'A secret');

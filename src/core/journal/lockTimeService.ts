@@ -23,17 +23,21 @@ export interface LockTimeService {
 }
 
 /** The settings as they stand on `dayKey`: a pending value that is due has become the lock time. */
-export async function getLockTimeSettings(
-  reader: SqlReader,
-  dayKey: DayKey,
-): Promise<LockTimeSettings> {
-  const settings = (await readJournalValue(reader, 'lockTime')) ?? DEFAULT_LOCK_TIME_SETTINGS;
+export function applyDueLockTime(settings: LockTimeSettings, dayKey: DayKey): LockTimeSettings {
   const { pendingLockTimeMinutes, pendingDayKey, changedAt } = settings;
   const isDue =
     pendingLockTimeMinutes !== null && pendingDayKey !== null && pendingDayKey <= dayKey;
   return isDue
     ? { ...DEFAULT_LOCK_TIME_SETTINGS, lockTimeMinutes: pendingLockTimeMinutes, changedAt }
     : settings;
+}
+
+export async function getLockTimeSettings(
+  reader: SqlReader,
+  dayKey: DayKey,
+): Promise<LockTimeSettings> {
+  const settings = await readJournalValue(reader, 'lockTime');
+  return applyDueLockTime(settings ?? DEFAULT_LOCK_TIME_SETTINGS, dayKey);
 }
 
 /** Later than the settings that it replaces, even when a wrong clock stamped those. */

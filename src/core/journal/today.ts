@@ -17,7 +17,7 @@ export interface Today {
 }
 
 /** The day's fixed lockAt, or else the one that the lock time gives in `timeZone`. */
-export async function getDayLockAt(
+async function getDayLockAt(
   reader: SqlReader,
   dayKey: DayKey,
   timeZone: string,

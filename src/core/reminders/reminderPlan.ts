@@ -2,12 +2,11 @@ import type { DayRecord } from '../../models/DayRecord';
 import type { LockTimeSettings } from '../../models/Settings';
 import { type DayKey, MINUTE_MS, type Timestamp } from '../../models/Time';
 import { listDayRecords } from '../journal/dayRepository';
-import { getLockTimeSettings } from '../journal/lockTimeService';
-import { getDayLockAt } from '../journal/today';
+import { applyDueLockTime, getLockTimeSettings } from '../journal/lockTimeService';
 import type { SqlReader } from '../storage/database';
 import { addDaysToKey } from '../time/dayKey';
 import type { TimeService } from '../time/timeService';
-import { resolveWallClock } from '../time/wallClock';
+import { computeLockAt, resolveWallClock } from '../time/wallClock';
 
 export const REMINDER_OFFSETS_MINUTES = [15, 30, 60, 120];
 
@@ -41,20 +40,21 @@ export async function readPlanInputs(reader: SqlReader, time: TimeService): Prom
 }
 
 /** One reminder for each coming day that has no entry, `offsetMinutes` before its lockAt. */
-export async function planReminders(
-  reader: SqlReader,
+export function planReminders(
   time: TimeService,
-  { todayKey, timeZone, dayRecords }: PlanInputs,
+  { todayKey, timeZone, lockTime, dayRecords }: PlanInputs,
   offsetMinutes: number,
-): Promise<PlannedReminder[]> {
+): PlannedReminder[] {
   const leadMs = Math.round(time.getLeadMs() / MINUTE_MS) * MINUTE_MS;
   const reminders: PlannedReminder[] = [];
 
   for (let dayIndex = 0; dayIndex <= REMINDER_COUNT; dayIndex += 1) {
     const dayKey = addDaysToKey(todayKey, dayIndex);
-    if (dayRecords.some((record) => record.dayKey === dayKey && record.qualifies)) continue;
+    const dayRecord = dayRecords.find((record) => record.dayKey === dayKey);
+    if (dayRecord?.qualifies) continue;
 
-    const lockAt = await getDayLockAt(reader, dayKey, timeZone);
+    const { lockTimeMinutes } = applyDueLockTime(lockTime, dayKey);
+    const lockAt = dayRecord?.lockAt ?? computeLockAt(dayKey, lockTimeMinutes, timeZone);
     // With a lock time just after midnight, the offset would reach into the previous day.
     const dayStartsAt = resolveWallClock(dayKey, 0, timeZone);
     const remindAt = Math.max(lockAt - offsetMinutes * MINUTE_MS, dayStartsAt);

@@ -20,7 +20,7 @@ export interface ReminderService {
 }
 
 export function createReminderService(core: CoreServices): ReminderService {
-  const { appLifecycle, reminders: notifications } = core.dependencies;
+  const { appLifecycle, clock, reminders: notifications } = core.dependencies;
   const { database, settings, time, today } = core;
   const { t } = core.translator;
   const permission = createObservable<ReminderPermission>('undetermined');
@@ -35,7 +35,8 @@ export function createReminderService(core: CoreServices): ReminderService {
       if (!plan.some((reminder) => reminder.id === id)) await notifications.cancel(id);
     }
     for (const { id, at, remainingMinutes } of plan) {
-      if (scheduledIds.includes(id)) continue;
+      // `at` can pass while the earlier calls run, and scheduling it would then be refused.
+      if (scheduledIds.includes(id) || at <= clock.getDeviceTime()) continue;
       await notifications.schedule(at, id, {
         title: t('settings.reminder.notificationTitle', {
           duration: formatDuration(remainingMinutes, t),
@@ -54,7 +55,7 @@ export function createReminderService(core: CoreServices): ReminderService {
     appliedInputsJson = null;
     permission.setValue(await notifications.permission());
     const isEnabled = offsetMinutes !== null && inputs && permission.getValue() === 'granted';
-    await applyPlan(isEnabled ? await planReminders(database, time, inputs, offsetMinutes) : []);
+    await applyPlan(isEnabled ? planReminders(time, inputs, offsetMinutes) : []);
     appliedInputsJson = inputsJson;
   }
 
