@@ -32,6 +32,7 @@ export function generateEntry(createdAt: Timestamp, fields: Partial<Entry> = {})
     isStreakEligible: true,
     addedAt: createdAt,
     erasedAt: null,
+    previousErasedAt: null,
     ...fields,
   };
 }

@@ -59,4 +59,6 @@ export interface Entry extends EntryVersion {
   addedAt: Timestamp;
   /** Set on an erasure tombstone, which beats every copy with `addedAt <= erasedAt`. */
   erasedAt: Timestamp | null;
+  /** The `erasedAt` of a tombstone that this copy replaced, which it enforces in its stead. */
+  previousErasedAt: Timestamp | null;
 }

@@ -67,6 +67,7 @@ export const portableEntrySchema = entryVersionSchema.extend({
   isStreakEligible: z.boolean(),
   addedAt: timestampCodec,
   erasedAt: timestampCodec.nullable(),
+  previousErasedAt: timestampCodec.nullable(),
 });
 
 export type PortableEntry = z.output<typeof portableEntrySchema>;

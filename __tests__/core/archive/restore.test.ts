@@ -100,7 +100,7 @@ async function readJournal({ database, device, media }: TestServices) {
   );
   const days = await listDayRecords(database, '2026-01-01', '2027-12-31');
   return {
-    entries: entries.map(({ source, addedAt, ...fields }) => fields),
+    entries: entries.map(({ source, addedAt, previousErasedAt, ...fields }) => fields),
     mediaBytes: await Promise.all(
       files.map(async ({ path }) => [
         ...(await device.fileStore.readBytes(media.getAbsolutePath(path))),

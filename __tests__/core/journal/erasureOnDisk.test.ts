@@ -7,6 +7,7 @@ import { INDEX_BATCH_SIZE } from '../../../src/core/search/searchIndex';
 import { startServices } from '../../../src/core/services';
 import type { Attachment } from '../../../src/models/Attachment';
 import { flushPromises, registerCleanup } from '../../support/cleanup';
+import { addDevice, syncDevices } from '../../support/syncDevices';
 import {
   createContent,
   createTestServices,
@@ -98,6 +99,18 @@ it('leaves no text after the next launch when the purge was interrupted', async 
   await startTestServices({ device });
 
   expect(services.findLeakingFiles()).toEqual([]);
+});
+
+it('leaves no text of an import that another device removed', async () => {
+  const phone = await createServicesOnDisk();
+  const tablet = await addDevice(phone);
+  await seedIndexedSecrets(phone);
+  await syncDevices(phone, tablet);
+
+  await tablet.archive.removeImportBatch('batch');
+  await syncDevices(tablet, phone);
+
+  expect(phone.findLeakingFiles()).toEqual([]);
 });
 
 it('does not rewrite the database at a launch after a completed purge', async () => {

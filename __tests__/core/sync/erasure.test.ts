@@ -122,6 +122,23 @@ it('keeps a later entry from a device whose clock is hours behind', async () => 
   expect(await listTexts(pair.phone)).toEqual(['newer']);
 });
 
+it.each([10, 120])(
+  'keeps a later entry from a device that lost an hour and syncs after %d minutes',
+  async (minutes) => {
+    const { phone, tablet, advanceTime, syncBoth } = await createDevicePair();
+    phone.clock.advanceTime({ hours: 1 });
+    await eraseAllEntries(phone);
+    await syncDevices(phone);
+    advanceTime({ minutes: 1 });
+    await writeTestEntry(tablet, 'newer');
+    advanceTime({ minutes });
+
+    await syncBoth();
+
+    expect(await listTexts(phone)).toEqual(['newer']);
+  },
+);
+
 it('keeps later entries when the erasing device’s clock was a year ahead', async () => {
   const { phone, tablet, advanceTo, syncBoth } = await createDevicePair();
   advanceTo('11:00');
@@ -199,4 +216,36 @@ it('does not carry an erasure into another account', async () => {
 
   expect(await listTexts(otherDevice)).toEqual(['other account']);
   expect(await listTexts(phone)).toEqual(['other account']);
+});
+
+it('does not carry an erasure into the first account that the device joins', async () => {
+  const { phone, advanceTo } = await createDevicePair();
+  await writeTestEntry(phone, 'years of writing');
+  await syncDevices(phone);
+  advanceTo('11:00');
+  const newDevice = await addDevice(phone);
+  newDevice.device.cloud.updateState({ accountStatus: 'noAccount' });
+  await writeTestEntry(newDevice, 'trying the app');
+  await eraseAllEntries(newDevice);
+
+  newDevice.device.cloud.updateState({ accountStatus: 'available' });
+  await syncDevices(newDevice, phone);
+
+  expect(await listTexts(phone)).toEqual(['years of writing']);
+});
+
+it('does not bring back an erased edit when an earlier export is restored', async () => {
+  const { phone, tablet, advanceTo, syncBoth } = await createDevicePair();
+  const entry = await writeTestEntry(phone, 'exported');
+  const zipBytes = await exportZip(phone);
+  advanceTo('11:00');
+  await editEntry(phone, entry, 'erased edit');
+  await syncBoth();
+  advanceTo('12:00');
+  await eraseAllEntries(phone);
+  await importZip(phone, zipBytes);
+
+  await syncBoth();
+
+  expect([await listTexts(phone), await listTexts(tablet)]).toEqual([['exported'], ['exported']]);
 });

@@ -1,7 +1,11 @@
 import fc from 'fast-check';
 
 import { generateEntry } from '../../../dev/generateEntry';
-import { createDeletedEntry, createEditedEntry } from '../../../src/core/journal/entryVersions';
+import {
+  createDeletedEntry,
+  createEditedEntry,
+  createErasedEntry,
+} from '../../../src/core/journal/entryVersions';
 import { toPortableEntry } from '../../../src/core/sync/entryRecords';
 import { mergeEntries } from '../../../src/core/sync/mergeEntries';
 import type { Entry } from '../../../src/models/Entry';
@@ -128,4 +132,12 @@ it('does not let a restored older export replace newer content', () => {
   const merged = mergeCopies(restoredEntry, editCopy(BASE, 'a', BASE.updatedAt + 1, 'newer'));
 
   expect(merged).toMatchObject({ bodyRich: createBody('newer'), otherVersions: [] });
+});
+
+it('lets a copy that outlived a tombstone erase a version that never met the tombstone', () => {
+  const restoredEntry: Entry = { ...BASE, source: 'restored', addedAt: AFTER_LOCK };
+  const editedEntry = editCopy(BASE, 'b', BASE.updatedAt + 1, 'erased edit');
+  const survivor = mergeCopies(restoredEntry, createErasedEntry(BASE));
+
+  expect(mergeEntries(toPortableEntry(editedEntry), survivor)).toEqual(survivor);
 });

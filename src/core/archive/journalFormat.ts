@@ -18,7 +18,7 @@ export function getPartFileName(partNumber: number): string {
 
 /** `isLocked` keeps an entry locked on a device whose clock is behind its lockAt. */
 export const archivedEntrySchema = portableEntrySchema
-  .omit({ addedAt: true, erasedAt: true })
+  .omit({ addedAt: true, erasedAt: true, previousErasedAt: true })
   .extend({ isLocked: z.boolean() });
 
 export type ArchivedEntry = z.output<typeof archivedEntrySchema>;

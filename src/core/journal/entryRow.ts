@@ -17,6 +17,7 @@ export type EntryRow = {
   is_streak_eligible: number;
   added_at: number;
   erased_at: number | null;
+  previous_erased_at: number | null;
   deleted: number;
   updated_at: number;
   device_id: string;
@@ -42,6 +43,7 @@ export function toEntryRow(entry: Entry): EntryRow {
     is_streak_eligible: Number(entry.isStreakEligible),
     added_at: entry.addedAt,
     erased_at: entry.erasedAt,
+    previous_erased_at: entry.previousErasedAt,
     deleted: Number(entry.deleted),
     updated_at: entry.updatedAt,
     device_id: entry.deviceId,
@@ -69,6 +71,7 @@ export function parseEntryRow(row: EntryRow): Entry {
     isStreakEligible: row.is_streak_eligible === 1,
     addedAt: row.added_at,
     erasedAt: row.erased_at,
+    previousErasedAt: row.previous_erased_at,
     deleted: row.deleted === 1,
     updatedAt: row.updated_at,
     deviceId: row.device_id,

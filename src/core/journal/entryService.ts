@@ -15,7 +15,7 @@ import { assertContentLimits, isContentEmpty, isSameContent } from './entryConte
 import { authorizeEdit, isFutureDated, lockFutureEntry } from './entryLock';
 import { findEntry, getVisibleEntry, listDayEntries, saveLocalEntry } from './entryRepository';
 import { createDeletedEntry, createEditedEntry, isSameVersion } from './entryVersions';
-import { getNextAddedAt } from './erasure';
+import { getAdditionFields, getNextAddedAt } from './erasure';
 import { resolveToday, type Today } from './today';
 
 /** `startedAt` is when the user began the edit, and defaults to now. See `authorizeEdit`. */
@@ -77,6 +77,7 @@ export function createEntryService(options: EntryServiceOptions): EntryService {
       isStreakEligible: true,
       addedAt: now,
       erasedAt: null,
+      previousErasedAt: null,
     };
   }
 
@@ -87,14 +88,13 @@ export function createEntryService(options: EntryServiceOptions): EntryService {
     tombstone: Entry | null,
   ): Promise<Entry> {
     const now = time.getNow();
-    const earliestAddedAt = Math.max(now, (tombstone?.erasedAt ?? 0) + 1);
     await fixDayLockAt(transaction, baseEntry.dayKey, baseEntry.lockAt);
     const entry: Entry = {
       ...baseEntry,
       ...EMPTY_CONTENT,
       otherVersions: [],
       state: baseEntry.state === 'draft' ? 'open' : baseEntry.state,
-      addedAt: await getNextAddedAt(transaction, earliestAddedAt),
+      ...getAdditionFields(await getNextAddedAt(transaction, now), tombstone),
     };
     return isFutureDated(entry.createdAt, now) ? lockFutureEntry(entry) : entry;
   }

@@ -1,3 +1,4 @@
+import type { Entry } from '../../models/Entry';
 import type { DayKey, Timestamp } from '../../models/Time';
 import type { MediaService } from '../media/mediaService';
 import type { Dependencies } from '../platform/Dependencies';
@@ -24,6 +25,15 @@ interface ErasureServices {
 export async function getNextAddedAt(reader: SqlReader, now: Timestamp): Promise<Timestamp> {
   const erasedAt = await readJournalValue(reader, 'erasedAt');
   return erasedAt === null ? now : Math.max(now, erasedAt + 1);
+}
+
+/** The fields of a copy that joins the journal at `addedAt`, in place of `tombstone` if any. */
+export function getAdditionFields(
+  addedAt: Timestamp,
+  tombstone: Entry | null,
+): Pick<Entry, 'addedAt' | 'previousErasedAt'> {
+  const previousErasedAt = tombstone?.erasedAt ?? null;
+  return { addedAt: Math.max(addedAt, (previousErasedAt ?? 0) + 1), previousErasedAt };
 }
 
 /** Replaces each entry that satisfies the SQL `condition` with a tombstone, queued for upload. */

@@ -3,7 +3,11 @@ import type { Entry } from '../../models/Entry';
 import { listAllAttachments } from '../journal/entryContent';
 import type { Transaction } from '../storage/database';
 
-type AttachmentFiles = Pick<Attachment, 'id' | 'localPath' | 'thumbnailPath'>;
+export type AttachmentFiles = Pick<Attachment, 'id' | 'localPath' | 'thumbnailPath'>;
+
+/** Selects an `AttachmentFiles` from `attachment_files`. */
+export const FILE_COLUMNS =
+  'attachment_files.id, local_path AS localPath, thumbnail_path AS thumbnailPath';
 
 export function listFilePaths({ localPath, thumbnailPath }: AttachmentFiles): string[] {
   return thumbnailPath === null ? [localPath] : [localPath, thumbnailPath];
@@ -43,8 +47,7 @@ async function releaseFiles(
 export async function updateAttachmentFiles(transaction: Transaction, entry: Entry): Promise<void> {
   const attachments = listAllAttachments(entry);
   const storedFiles = await transaction.query<AttachmentFiles>(
-    `SELECT id, local_path AS localPath, thumbnail_path AS thumbnailPath
-     FROM attachment_files WHERE entry_id = ?`,
+    `SELECT ${FILE_COLUMNS} FROM attachment_files WHERE entry_id = ?`,
     [entry.id],
   );
   for (const files of storedFiles) {

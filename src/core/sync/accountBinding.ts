@@ -17,7 +17,9 @@ export interface AccountBinding {
 async function bindAccount(transaction: Transaction, state: Partial<SyncState>): Promise<void> {
   await transaction.execute('DELETE FROM synced_records');
   await transaction.execute('DELETE FROM cloud_file_deletions');
-  await updateSyncState(transaction, state);
+  // An earlier "Delete all entries" covered this device's journal, not the account's.
+  const knownErasedAt = await readJournalValue(transaction, 'erasedAt');
+  await updateSyncState(transaction, { ...state, knownErasedAt });
   await requeueJournal(transaction);
 }
 
@@ -61,15 +63,8 @@ export function createAccountBinding(
       const accountId = otherAccountId;
       if (accountId === null) return;
       await database.runTransaction(async (transaction) => {
-        const { maxClockLagMs, needsPurge } = await readSyncState(transaction);
-        await bindAccount(transaction, {
-          ...INITIAL_SYNC_STATE,
-          accountId,
-          maxClockLagMs,
-          needsPurge,
-          // An earlier "Delete all entries" must not erase the other account's entries.
-          knownErasedAt: await readJournalValue(transaction, 'erasedAt'),
-        });
+        const { maxClockLagMs } = await readSyncState(transaction);
+        await bindAccount(transaction, { ...INITIAL_SYNC_STATE, accountId, maxClockLagMs });
       });
     },
   };

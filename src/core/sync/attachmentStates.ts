@@ -1,12 +1,7 @@
-import type { Attachment, AttachmentSyncState } from '../../models/Attachment';
+import type { AttachmentSyncState } from '../../models/Attachment';
 import type { CoreServices } from '../coreServices';
-import { listFilePaths } from '../media/attachmentFiles';
+import { type AttachmentFiles, listFilePaths } from '../media/attachmentFiles';
 import type { Database } from '../storage/database';
-
-export type AttachmentFiles = Pick<Attachment, 'id' | 'localPath' | 'thumbnailPath'>;
-
-export const FILE_COLUMNS =
-  'attachment_files.id, local_path AS localPath, thumbnail_path AS thumbnailPath';
 
 export function writeAttachmentState(
   database: Database,

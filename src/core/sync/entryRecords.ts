@@ -2,17 +2,13 @@ import { type Entry, UNLOCK_DURATION_MS } from '../../models/Entry';
 import { type PortableEntry, portableEntrySchema } from '../../models/entrySchemas';
 import type { Timestamp } from '../../models/Time';
 import { fixDayLockAt, refreshDayRecord } from '../journal/dayRepository';
-import { MAX_CLOCK_SKEW_MS } from '../journal/entryLock';
+import { listAllAttachments } from '../journal/entryContent';
+import { isFutureDated } from '../journal/entryLock';
 import { findEntry, writeEntry } from '../journal/entryRepository';
 import { getPlainText } from '../richText/textRuns';
 import type { SqlReader, Transaction } from '../storage/database';
 import { postponeFileDeletions } from './cloudFileDeletions';
-import {
-  listAttachments,
-  listUnsyncedFiles,
-  stageReleasedFiles,
-  updateAttachmentStates,
-} from './mergedAttachments';
+import { listUnsyncedFiles, stageReleasedFiles, updateAttachmentStates } from './mergedAttachments';
 import { mergeEntries } from './mergeEntries';
 import { toRecordName } from './recordFormat';
 import { createRecordHandler, type MergedValue } from './recordHandler';
@@ -26,7 +22,7 @@ export function toPortableEntry(entry: Entry): PortableEntry {
 
 /** An unlock dated in the future by a wrong clock must not displace the current one. */
 function getUnlockedUntil({ unlockTimes }: PortableEntry, now: Timestamp): Timestamp | null {
-  const pastTimes = unlockTimes.filter((time) => time <= now + MAX_CLOCK_SKEW_MS);
+  const pastTimes = unlockTimes.filter((time) => !isFutureDated(time, now));
   const unlockTime = pastTimes.at(-1) ?? unlockTimes.at(-1);
   return unlockTime === undefined ? null : unlockTime + UNLOCK_DURATION_MS;
 }
@@ -47,7 +43,7 @@ function getLockState(entry: PortableEntry, stored: Entry | null, now: Timestamp
 
 async function isConsistent(reader: SqlReader, id: string, entry: PortableEntry): Promise<boolean> {
   if (entry.id !== id || (entry.erasedAt !== null && !entry.deleted)) return false;
-  for (const attachment of listAttachments(entry)) {
+  for (const attachment of listAllAttachments(entry)) {
     const foreignRows = await reader.query(
       'SELECT 1 FROM attachment_files WHERE id = ? AND entry_id != ?',
       [attachment.id, id],

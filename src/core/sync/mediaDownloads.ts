@@ -2,14 +2,10 @@ import { v4 as createUuid } from 'uuid';
 
 import type { CoreServices } from '../coreServices';
 import { AppError, type ErrorCode, getErrorCode } from '../errors';
+import { type AttachmentFiles, FILE_COLUMNS } from '../media/attachmentFiles';
 import { type CloudErrorCode, getCloudErrorCode } from '../platform/CloudError';
 import { addDaysToKey } from '../time/dayKey';
-import {
-  type AttachmentFiles,
-  FILE_COLUMNS,
-  listMissingFiles,
-  writeAttachmentState,
-} from './attachmentStates';
+import { listMissingFiles, writeAttachmentState } from './attachmentStates';
 import { createConcurrencyLimiter } from './concurrencyLimiter';
 
 const MAX_DOWNLOAD_COUNT = 3;

@@ -1,12 +1,7 @@
 import type { CoreServices } from '../coreServices';
-import { listFilePaths } from '../media/attachmentFiles';
+import { type AttachmentFiles, FILE_COLUMNS, listFilePaths } from '../media/attachmentFiles';
 import type { CloudFiles } from '../platform/CloudFiles';
-import {
-  type AttachmentFiles,
-  FILE_COLUMNS,
-  listMissingFiles,
-  writeAttachmentState,
-} from './attachmentStates';
+import { listMissingFiles, writeAttachmentState } from './attachmentStates';
 import { NEEDS_UPLOAD } from './syncCounts';
 import { getSyncProblem } from './syncStatus';
 

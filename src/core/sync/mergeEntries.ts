@@ -1,4 +1,5 @@
 import type { PortableEntry } from '../../models/entrySchemas';
+import type { Timestamp } from '../../models/Time';
 import { mergeVersions } from './mergeVersions';
 
 /** Whether `copy` was restored or imported again after `deletedCopy` was deleted. */
@@ -25,11 +26,22 @@ function mergeLiveEntries(local: PortableEntry, remote: PortableEntry): Portable
   return { ...sharedFields, ...mergeVersions(earlierCopy, laterCopy, sharedFields) };
 }
 
+/** The latest erasure that `copy` enforces, or -Infinity. */
+function getLastErasedAt(copy: PortableEntry): Timestamp {
+  return copy.erasedAt ?? copy.previousErasedAt ?? -Infinity;
+}
+
+function selectOrMergeCopies(local: PortableEntry, remote: PortableEntry): PortableEntry {
+  if (local.addedAt <= getLastErasedAt(remote)) return remote;
+  if (remote.addedAt <= getLastErasedAt(local) || remote.erasedAt !== null) return local;
+  return local.erasedAt === null ? mergeLiveEntries(local, remote) : remote;
+}
+
 /** Merges two copies of one entry. See "The merge rule" in docs/sync.md. */
 export function mergeEntries(local: PortableEntry, remote: PortableEntry): PortableEntry {
-  if (remote.erasedAt !== null) {
-    return (local.erasedAt ?? local.addedAt) > remote.erasedAt ? local : remote;
-  }
-  if (local.erasedAt !== null) return remote.addedAt > local.erasedAt ? remote : local;
-  return mergeLiveEntries(local, remote);
+  const merged = selectOrMergeCopies(local, remote);
+  const lastErasedAt = Math.max(getLastErasedAt(local), getLastErasedAt(remote));
+  // A copy that outlives an erasure carries it to the devices that never saw the tombstone.
+  const hasOutlivedErasure = merged.erasedAt === null && lastErasedAt > -Infinity;
+  return hasOutlivedErasure ? { ...merged, previousErasedAt: lastErasedAt } : merged;
 }

@@ -1,10 +1,15 @@
 import { type EntryVersion, UNLOCK_DURATION_MS } from '../../models/Entry';
 import type { PortableEntry } from '../../models/entrySchemas';
-import { getContent } from '../journal/entryContent';
-import { getVersion, isSameVersion, type VersionStamp } from '../journal/entryVersions';
-import { isDeepEqual } from '../util/isDeepEqual';
+import { isSameContent } from '../journal/entryContent';
+import {
+  getVersion,
+  isSameVersion,
+  joinVersionVectors,
+  toVersionVector,
+  type VersionStamp,
+  type VersionVector,
+} from '../journal/entryVersions';
 
-type VersionVector = EntryVersion['versionVector'];
 type EditWindows = Pick<PortableEntry, 'lockAt' | 'unlockTimes'>;
 type MergedVersions = EntryVersion & Pick<PortableEntry, 'otherVersions'>;
 
@@ -21,28 +26,16 @@ function wasEditable({ updatedAt }: VersionStamp, { lockAt, unlockTimes }: EditW
   );
 }
 
-function toVector({ deviceId, updatedAt }: VersionStamp): VersionVector {
-  return { [deviceId]: updatedAt };
-}
-
-function joinVectors(vectors: VersionVector[]): VersionVector {
-  const joinedVector: VersionVector = {};
-  for (const [deviceId, updatedAt] of vectors.flatMap((vector) => Object.entries(vector))) {
-    joinedVector[deviceId] = Math.max(joinedVector[deviceId] ?? updatedAt, updatedAt);
-  }
-  return joinedVector;
-}
-
 function listVersions(copy: PortableEntry): EntryVersion[] {
   return [getVersion(copy), ...copy.otherVersions];
 }
 
 /** Every version that `copy` has seen. A version that broke the lock replaces nothing. */
 function getHistory(copy: PortableEntry, windows: EditWindows): VersionVector {
-  return joinVectors(
+  return joinVersionVectors(
     listVersions(copy)
       .filter((version) => wasEditable(version, windows))
-      .flatMap((version) => [version.versionVector, toVector(version)]),
+      .flatMap((version) => [version.versionVector, toVersionVector(version)]),
   );
 }
 
@@ -56,7 +49,7 @@ function hasReplaced(copy: PortableEntry, version: EntryVersion, windows: EditWi
 }
 
 function isDuplicate(first: EntryVersion, second: EntryVersion): boolean {
-  return isSameVersion(first, second) || isDeepEqual(getContent(first), getContent(second));
+  return isSameVersion(first, second) || isSameContent(first, second);
 }
 
 /**
@@ -84,11 +77,15 @@ export function mergeVersions(
   for (const version of winner.deleted ? [] : keptVersions) {
     const isRedundant = [winner, ...otherVersions].some((other) => isDuplicate(other, version));
     if (!version.deleted && !isRedundant) {
-      otherVersions.push({ ...version, versionVector: toVector(version) });
+      otherVersions.push({ ...version, versionVector: toVersionVector(version) });
     }
   }
 
   // The winner carries the history of both copies, so that a dropped version cannot return.
   const histories = [getHistory(first, windows), getHistory(second, windows)];
-  return { ...winner, versionVector: joinVectors([...histories, toVector(winner)]), otherVersions };
+  return {
+    ...winner,
+    versionVector: joinVersionVectors([...histories, toVersionVector(winner)]),
+    otherVersions,
+  };
 }

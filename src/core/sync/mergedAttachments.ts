@@ -1,22 +1,21 @@
-import type { Attachment } from '../../models/Attachment';
 import type { PortableEntry } from '../../models/entrySchemas';
-import { listFilePaths } from '../media/attachmentFiles';
+import { listAllAttachments } from '../journal/entryContent';
+import { type AttachmentFiles, FILE_COLUMNS, listFilePaths } from '../media/attachmentFiles';
 import type { SqlReader, Transaction } from '../storage/database';
-import { type AttachmentFiles, FILE_COLUMNS } from './attachmentStates';
 import type { MergedValue } from './recordHandler';
 import { NEEDS_UPLOAD } from './syncCounts';
 
-export function listAttachments(entry: PortableEntry | null): Attachment[] {
-  return entry ? [entry, ...entry.otherVersions].flatMap((version) => version.attachments) : [];
+function listAttachmentIds(entry: PortableEntry | null): string[] {
+  return entry ? listAllAttachments(entry).map(({ id }) => id) : [];
 }
 
 export async function updateAttachmentStates(
   transaction: Transaction,
   { merged, local, remote }: MergedValue<PortableEntry>,
 ): Promise<void> {
-  const localIds = listAttachments(local).map(({ id }) => id);
-  const remoteIds = listAttachments(remote).map(({ id }) => id);
-  for (const { id } of listAttachments(merged)) {
+  const localIds = listAttachmentIds(local);
+  const remoteIds = listAttachmentIds(remote);
+  for (const id of listAttachmentIds(merged)) {
     if (!localIds.includes(id)) {
       await transaction.execute('UPDATE attachment_files SET is_on_device = 0 WHERE id = ?', [id]);
     } else if (!remoteIds.includes(id)) {

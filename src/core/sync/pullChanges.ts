@@ -1,3 +1,4 @@
+import { raiseClockToRecords } from './serverClock';
 import type { SyncContext } from './syncContext';
 import { applyServerRecord, requeueRecord } from './syncedRecords';
 import { readSyncState, updateSyncState } from './syncState';
@@ -11,6 +12,7 @@ export async function pullChanges(context: SyncContext): Promise<void> {
   for (;;) {
     const page = await cloudRecords.fetchChanges(changeToken);
     context.assertActive();
+    await raiseClockToRecords(context, page.records);
     await database.runTransaction(async (transaction) => {
       const now = time.getNow();
       for (const record of page.records) {

@@ -36,6 +36,8 @@ export function createRecordSync(services: CoreServices, binding: AccountBinding
   async function exchangeRecords(context: SyncContext): Promise<number> {
     await serverClock.compareClocks(context);
     await pullChanges(context);
+    // An erasure that the pull delivered is applied only with a current measure of the clock's lag.
+    await serverClock.compareClocks(context);
     await database.runTransaction((transaction) => applyErasure(transaction, time));
     if ((await countPendingRecords(database)) === 0) return 0;
     // The account notification can arrive late, so an upload never relies on an earlier check.
@@ -62,12 +64,8 @@ export function createRecordSync(services: CoreServices, binding: AccountBinding
 
   async function finishRun(): Promise<void> {
     await updateSyncState(database, { lastSyncedAt: time.getNow(), dismissedQuestion: null });
-    const { hasSubscription, needsPurge } = await readSyncState(database);
-    if (needsPurge) {
-      await purgeErasedData(services);
-      await updateSyncState(database, { needsPurge: false });
-    }
-    if (!hasSubscription) {
+    await purgeErasedData(services);
+    if (!(await readSyncState(database)).hasSubscription) {
       await cloudRecords.createSubscription();
       await updateSyncState(database, { hasSubscription: true });
     }

@@ -61,5 +61,5 @@ export async function applyErasure(transaction: Transaction, time: TimeService):
     getLocalDayKey(Math.min(erasureTime, now), time.getTimeZone()),
   );
   await expediteFileDeletions(transaction, now);
-  await updateSyncState(transaction, { appliedErasureTime: erasureTime, needsPurge: true });
+  await updateSyncState(transaction, { appliedErasureTime: erasureTime });
 }

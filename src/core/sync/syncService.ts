@@ -4,7 +4,7 @@ import type { CoreServices } from '../coreServices';
 import type { CancelTimer } from '../platform/Clock';
 import { CloudError } from '../platform/CloudError';
 import { combineSubscriptions, type Unsubscribe } from '../util/emitter';
-import { createObservable, type Observable } from '../util/observable';
+import { createObservableState, type Observable } from '../util/observable';
 import { createAccountBinding } from './accountBinding';
 import { createMediaDownloads } from './mediaDownloads';
 import { pushMedia } from './pushMedia';
@@ -41,7 +41,7 @@ export function createSyncService(services: CoreServices): SyncService {
   const binding = createAccountBinding(database, cloudRecords);
   const recordSync = createRecordSync(services, binding);
   const downloads = createMediaDownloads(services);
-  const { getValue, setValue, subscribe } = createObservable<SyncStatus>({
+  const { getValue, updateState, subscribe } = createObservableState<SyncStatus>({
     isSyncing: false,
     runCount: 0,
     progress: null,
@@ -55,26 +55,22 @@ export function createSyncService(services: CoreServices): SyncService {
   let mediaRuns: Promise<unknown> = Promise.resolve();
   let cancelDebounce: CancelTimer | null = null;
 
-  function updateStatus(changes: Partial<SyncStatus>): void {
-    setValue({ ...getValue(), ...changes });
-  }
-
   /** Media follows a complete pull, which tells which files are still needed. */
   function canSyncMedia(): boolean {
     return [null, 'refused', 'storageFull'].includes(getValue().recordProblem);
   }
 
   async function runRecordSync(): Promise<RetryRequest | null> {
-    updateStatus({ isSyncing: true });
+    updateState({ isSyncing: true });
     try {
-      const refusedCount = await recordSync.syncRecords((progress) => updateStatus({ progress }));
-      updateStatus({ recordProblem: refusedCount > 0 ? 'refused' : null });
+      const refusedCount = await recordSync.syncRecords((progress) => updateState({ progress }));
+      updateState({ recordProblem: refusedCount > 0 ? 'refused' : null });
       return refusedCount > 0 ? RETRY_WITH_BACKOFF : null;
     } catch (error) {
-      updateStatus({ recordProblem: getSyncProblem(error) });
+      updateState({ recordProblem: getSyncProblem(error) });
       return getRetryRequest(error);
     } finally {
-      updateStatus({ isSyncing: false, progress: null, runCount: getValue().runCount + 1 });
+      updateState({ isSyncing: false, progress: null, runCount: getValue().runCount + 1 });
       mediaRuns = Promise.all([uploadRuns.requestRun(), prefetchRuns.requestRun()]);
     }
   }
@@ -83,10 +79,10 @@ export function createSyncService(services: CoreServices): SyncService {
     if (!canSyncMedia()) return null;
     try {
       const { unfinishedCount, failedCount } = await pushMedia(services, binding);
-      updateStatus({ mediaProblem: failedCount > 0 ? 'refused' : null });
+      updateState({ mediaProblem: failedCount > 0 ? 'refused' : null });
       return unfinishedCount + failedCount > 0 ? RETRY_WITH_BACKOFF : null;
     } catch (error) {
-      updateStatus({ mediaProblem: getSyncProblem(error) });
+      updateState({ mediaProblem: getSyncProblem(error) });
       return getRetryRequest(error);
     }
   }
@@ -147,7 +143,7 @@ export function createSyncService(services: CoreServices): SyncService {
     async acceptQuestion(question) {
       if (question === 'accountChanged') await binding.switchAccount();
       else await updateSyncState(database, { isDataDeleted: false, hasZone: false });
-      updateStatus({ recordProblem: null });
+      updateState({ recordProblem: null });
       syncNow();
     },
     dismissQuestion: (question) =>

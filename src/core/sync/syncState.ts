@@ -16,7 +16,7 @@ export interface SyncState {
   lastSyncedAt: Timestamp | null;
   /** Server time at which this device joined the account. */
   joinedAt: Timestamp | null;
-  /** The most that local time was ever measured to be behind server time. */
+  /** The most that the device clock was ever measured to be behind server time. */
   maxClockLagMs: number;
   /** Server time of the latest "Delete all entries" on any device. */
   erasureTime: Timestamp | null;
@@ -24,7 +24,6 @@ export interface SyncState {
   appliedErasureTime: Timestamp | null;
   /** The journal value `erasedAt` as sync left it. Any other value is a new local erasure. */
   knownErasedAt: Timestamp | null;
-  needsPurge: boolean;
 }
 
 export const INITIAL_SYNC_STATE: SyncState = {
@@ -40,7 +39,6 @@ export const INITIAL_SYNC_STATE: SyncState = {
   erasureTime: null,
   appliedErasureTime: null,
   knownErasedAt: null,
-  needsPurge: false,
 };
 
 export async function readSyncState(reader: SqlReader): Promise<SyncState> {

@@ -9,7 +9,7 @@ import { getLocalDayKey } from './wallClock';
 const MAX_DRIFT_RATIO = 0.0001;
 const MAX_JITTER_MS = 500;
 
-/** A server timestamp arrives late by the network latency, so a smaller lead is not an error. */
+/** A server timestamp arrives late by the network latency, so a smaller gap is not an error. */
 const MIN_CORRECTION_MS = MINUTE_MS;
 
 export interface TimeService {
@@ -22,6 +22,8 @@ export interface TimeService {
   getLeadMs(): number;
   /** Returns whether `serverTime` lowered the current time. */
   lowerToServerTime(serverTime: Timestamp): boolean;
+  /** `serverTime` has passed, so a current time before it comes from a clock that is behind. */
+  raiseToServerTime(serverTime: Timestamp): void;
   /** Calls `listener` every second while started, and on every lifecycle change. */
   subscribe(listener: () => void): Unsubscribe;
   start(): Unsubscribe;
@@ -89,6 +91,12 @@ export function createTimeService({
     return true;
   }
 
+  function raiseToServerTime(serverTime: Timestamp): void {
+    if (serverTime - getNow() < MIN_CORRECTION_MS) return;
+    setAnchor(serverTime, clock.getMonotonicTime());
+    ticks.emit();
+  }
+
   function start(): Unsubscribe {
     let cancelTimer: CancelTimer;
     function scheduleTick(): void {
@@ -113,6 +121,7 @@ export function createTimeService({
     getTodayKey,
     getLeadMs: () => getNow() - clock.getDeviceTime(),
     lowerToServerTime,
+    raiseToServerTime,
     subscribe: ticks.subscribe,
     start,
   };

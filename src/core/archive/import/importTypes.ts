@@ -16,8 +16,8 @@ export interface BuildContext {
   reportIssue(issue: ArchiveIssue): void;
 }
 
-/** `addedAt` is assigned in the transaction that stores the entry. */
-export type NewEntry = Omit<Entry, 'addedAt'>;
+/** The omitted fields are assigned in the transaction that stores the entry. */
+export type NewEntry = Omit<Entry, 'addedAt' | 'previousErasedAt'>;
 
 /** An entry of the archive, described without touching its media. */
 export interface ImportCandidate {

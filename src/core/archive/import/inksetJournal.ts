@@ -41,6 +41,7 @@ function toRestoredEntry({ isLocked, ...fields }: ArchivedEntry): Entry {
     isStreakEligible: fields.isStreakEligible && !isImported,
     addedAt: fields.createdAt,
     erasedAt: null,
+    previousErasedAt: null,
   };
 }
 

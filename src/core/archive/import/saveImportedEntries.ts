@@ -2,7 +2,7 @@ import type { Timestamp } from '../../../models/Time';
 import { fixDayLockAt } from '../../journal/dayRepository';
 import { listAllAttachments } from '../../journal/entryContent';
 import { findEntry, saveLocalEntry } from '../../journal/entryRepository';
-import { getNextAddedAt } from '../../journal/erasure';
+import { getAdditionFields, getNextAddedAt } from '../../journal/erasure';
 import { listFilePaths } from '../../media/attachmentFiles';
 import type { Transaction } from '../../storage/database';
 import type { NewEntry } from './importTypes';
@@ -25,8 +25,7 @@ export async function saveImportedEntries(
       );
       continue;
     }
-    const addedAt = Math.max(nextAddedAt, (storedEntry?.erasedAt ?? 0) + 1);
-    await saveLocalEntry(transaction, { ...entry, addedAt });
+    await saveLocalEntry(transaction, { ...entry, ...getAdditionFields(nextAddedAt, storedEntry) });
     if (entry.isStreakEligible) await fixDayLockAt(transaction, entry.dayKey, entry.lockAt);
     savedEntries.push(entry);
   }

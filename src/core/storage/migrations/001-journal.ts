@@ -15,6 +15,7 @@ export const journalMigration = [
     is_streak_eligible INTEGER NOT NULL,
     added_at INTEGER NOT NULL,
     erased_at INTEGER,
+    previous_erased_at INTEGER,
     deleted INTEGER NOT NULL,
     updated_at INTEGER NOT NULL,
     device_id TEXT NOT NULL,
