@@ -36,7 +36,7 @@ const attachmentSchema = z.object({
   height: z.number().nonnegative(),
 });
 
-export const locationSchema = z.object({
+const locationSchema = z.object({
   lat: z.number().min(-90).max(90).nullable(),
   lon: z.number().min(-180).max(180).nullable(),
   placeName: z.string(),

@@ -24,7 +24,7 @@ export function countDaysBetween(startDayKey: DayKey, endDayKey: DayKey): number
 }
 
 /** 0 is Sunday. */
-export function getWeekday(dayKey: DayKey): number {
+function getWeekday(dayKey: DayKey): number {
   return new Date(getUtcMidnight(dayKey)).getUTCDay();
 }
 
