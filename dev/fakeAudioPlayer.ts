@@ -19,6 +19,7 @@ export function createFakeAudioPlayer(clock: Clock, fileStore: DevFileStore): Fa
   let cancelTimer: CancelTimer | undefined;
 
   async function seekPlayback(positionMs: number): Promise<void> {
+    if (!playback) throw new AppError('PLAYBACK_FAILED', 'nothing is playing');
     startTime = clock.getMonotonicTime() - positionMs;
   }
 
@@ -47,6 +48,9 @@ export function createFakeAudioPlayer(clock: Clock, fileStore: DevFileStore): Fa
       playback = null;
     },
     getPlayingPath: () => playback?.path ?? null,
-    interruptPlayback: () => playback?.listener.onInterruption(),
+    interruptPlayback() {
+      cancelTimer?.();
+      playback?.listener.onInterruption();
+    },
   };
 }

@@ -1,5 +1,6 @@
 import { AppError } from '../src/core/errors';
 import { createTemporaryPath } from '../src/core/media/mediaProcessing';
+import type { AppLifecycle } from '../src/core/platform/AppLifecycle';
 import type {
   Camera,
   CameraPosition,
@@ -37,11 +38,18 @@ async function renderStubClip(position: CameraPosition, durationSec: number): Pr
 export function createFakeCamera(
   clock: Clock,
   fileStore: DevFileStore,
+  lifecycle: AppLifecycle,
   renderClip: RenderClip = renderStubClip,
 ): FakeCamera {
   const isSplitSupported = createObservable(true);
   const status = createObservable<CameraSessionStatus>('running');
   const openPositions = createObservable<CameraPosition[]>([]);
+
+  // iOS interrupts a capture session for as long as the app is in the background.
+  lifecycle.subscribe((state) => {
+    if (state === 'background' && status.getValue() === 'running') status.setValue('interrupted');
+    if (state === 'active' && status.getValue() === 'interrupted') status.setValue('running');
+  });
 
   function startRecording(positions: CameraPosition[], maxDurationSec: number): CameraRecording {
     const startTime = clock.getMonotonicTime();
@@ -80,6 +88,9 @@ export function createFakeCamera(
       if (openPositions.getValue().length > 0) throw new Error('An earlier session is still open');
       if (status.getValue() === 'failed') {
         throw new AppError('CAMERA_UNAVAILABLE', "status is 'failed'");
+      }
+      if (positions.length > 1 && !isSplitSupported.getValue()) {
+        throw new AppError('CAMERA_UNAVAILABLE', 'isSplitSupported is false');
       }
       openPositions.setValue(positions);
       return {

@@ -1,5 +1,4 @@
 import type { Clock } from '../src/core/platform/Clock';
-import type { KeyValueStore } from '../src/core/platform/KeyValueStore';
 import type {
   ReminderContent,
   ReminderPermission,
@@ -8,8 +7,6 @@ import type {
 import { createLatchedSignal } from '../src/core/util/latchedSignal';
 import { createObservable, type MutableObservable } from '../src/core/util/observable';
 import type { Timestamp } from '../src/models/Time';
-
-const PERMISSION_KEY = 'fakeReminders.permission';
 
 export interface FakeReminder extends ReminderContent {
   id: string;
@@ -26,12 +23,8 @@ export interface FakeReminders extends Reminders {
   pressReminder(): void;
 }
 
-/** With a `keyValueStore`, the permission survives a reload of the preview. */
-export function createFakeReminders(clock: Clock, keyValueStore?: KeyValueStore): FakeReminders {
-  const permissionStatus = createObservable(
-    (keyValueStore?.getString(PERMISSION_KEY) ?? 'undetermined') as ReminderPermission,
-  );
-  permissionStatus.subscribe((status) => keyValueStore?.setString(PERMISSION_KEY, status));
+export function createFakeReminders(clock: Clock): FakeReminders {
+  const permissionStatus = createObservable<ReminderPermission>('undetermined');
   const promptResponse = createObservable<'granted' | 'denied'>('granted');
   const scheduled = createObservable<FakeReminder[]>([]);
   const isFailing = createObservable(false);

@@ -11,6 +11,19 @@ describe('preview', () => {
     expect(await page.evaluate(() => window.inkset.services.time.getTodayKey())).toBe('2027-01-12');
   });
 
+  it('stays signed out of iCloud over a reload', async () => {
+    const page = await openPreview();
+    await page.evaluate(() =>
+      window.inkset.dependencies.cloud.updateState({ accountStatus: 'noAccount' }),
+    );
+
+    await page.reload();
+    await waitForJournal(page);
+
+    const state = await page.evaluate(() => window.inkset.dependencies.cloud.getValue());
+    expect(state.accountStatus).toBe('noAccount');
+  });
+
   it('lets a second tab continue once the first one closes', async () => {
     const firstPage = await openPreview();
     const secondPage = await firstPage.context().newPage();

@@ -18,6 +18,7 @@ import { BrowserCameraPreview } from './media/BrowserCameraPreview';
 import { BrowserVideoPlayer } from './media/BrowserVideoPlayer';
 import { createBrowserMediaProcessor } from './media/createBrowserMediaProcessor';
 import { renderSampleClip, renderSamplePhoto } from './media/sampleCaptures';
+import { persistSystemSettings } from './persistSystemSettings';
 import { promptForZipFile } from './promptForZipFile';
 import { renderViewToPng } from './renderViewToPng';
 
@@ -31,10 +32,12 @@ export function createPreviewDependencies(host: BrowserHost): {
 } {
   const { clock, fileStore } = host;
   const viewCapture = createFakeViewCapture(fileStore, renderViewToPng);
+  const fakes = createFakeDependencies(host);
+  persistSystemSettings(fakes);
   const dependencies = {
-    ...createFakeDependencies(host),
+    ...fakes,
     audioPlayer: createBrowserAudioPlayer(fileStore),
-    camera: createFakeCamera(clock, fileStore, renderSampleClip),
+    camera: createFakeCamera(clock, fileStore, fakes.appLifecycle, renderSampleClip),
     documentPicker: createFakeDocumentPicker(fileStore, promptForZipFile),
     instagramStories: createFakeInstagramStories(fileStore, downloadSharedFile),
     mediaProcessor: createFakeMediaProcessor(clock, createBrowserMediaProcessor(fileStore)),
