@@ -4,10 +4,29 @@ import type { Services } from '../../src/core/services';
 import { AppControls } from './AppControls';
 import { ClockControls } from './ClockControls';
 import { JournalControls } from './JournalControls';
+import { PermissionControls } from './PermissionControls';
+import { AttachmentControls } from './AttachmentControls';
+import { CameraControls } from './CameraControls';
+import { ShareControls } from './ShareControls';
+import { BillingControls } from './BillingControls';
+import { CloudControls } from './CloudControls';
+import { ReminderControls } from './ReminderControls';
+import { AppLockControls } from './AppLockControls';
 import type { PanelProps } from './PanelProps';
-import { PanelSections } from './PanelSections';
 
 const REFRESH_INTERVAL_MS = 500;
+
+const FEATURE_SECTIONS = [
+  JournalControls,
+  PermissionControls,
+  AttachmentControls,
+  CameraControls,
+  ShareControls,
+  BillingControls,
+  CloudControls,
+  ReminderControls,
+  AppLockControls,
+];
 
 interface DevPanelProps extends Pick<PanelProps, 'dependencies'> {
   /** Null while the journal has not opened. */
@@ -28,8 +47,10 @@ export function DevPanel({ dependencies, services }: DevPanelProps): ReactElemen
       <h1>Dev panel</h1>
       {services && <ClockControls dependencies={dependencies} services={services} />}
       <AppControls dependencies={dependencies} />
-      {services && <JournalControls dependencies={dependencies} services={services} />}
-      {services && <PanelSections dependencies={dependencies} services={services} />}
+      {services &&
+        FEATURE_SECTIONS.map((Section) => (
+          <Section key={Section.name} dependencies={dependencies} services={services} />
+        ))}
     </div>
   );
 }

@@ -1,5 +1,4 @@
-import { v4 as createUuid } from 'uuid';
-
+import { createTemporaryPath } from '../../src/core/media/mediaProcessing';
 import { storePhoto } from '../../src/core/photo/storePhoto';
 import type { Services } from '../../src/core/services';
 import { storeVideo } from '../../src/core/squope/storeVideo';
@@ -7,9 +6,10 @@ import { convertLevelToPeak, MAX_PEAK_COUNT } from '../../src/core/voice/peaks';
 import type { Attachment } from '../../src/models/Attachment';
 import { SECOND_MS } from '../../src/models/Time';
 import type { DevFileStore } from '../fakeFileStore';
-import { createCanvasContext, encodeCanvasAsJpeg } from '../preview/media/canvas';
+import { createCanvasContext } from '../preview/media/canvas';
 import { drawLandscape, type LandscapeName } from '../preview/media/landscape';
 import { decodeAudio, encodeMp4 } from '../preview/media/mp4';
+import { renderLandscapeJpeg } from '../preview/media/renderLandscapeJpeg';
 import { createSampleAudio, getSampleAmplitude } from '../sampleAudio';
 import type { SampleEntry } from './SampleEntry';
 
@@ -18,13 +18,6 @@ const SQUOPE_CELL_SIZE = { width: 480, height: 480 };
 const SQUOPE_DURATION_SEC = 3;
 
 type StoredMedia = Omit<Attachment, 'id' | 'entryId'>;
-
-/** `variation` shifts the ridges and the sun, so that no two photos are the same. */
-function renderPhoto(name: LandscapeName, variation: number): Promise<Uint8Array> {
-  const context = createCanvasContext(PHOTO_SIZE);
-  drawLandscape(context, PHOTO_SIZE, name, variation);
-  return encodeCanvasAsJpeg(context.canvas);
-}
 
 async function renderSquope(names: LandscapeName[]): Promise<Uint8Array> {
   const { width, height } = SQUOPE_CELL_SIZE;
@@ -66,14 +59,17 @@ export async function storeSampleMedia(
   { photos = [], squope, voiceSec, daysAgo }: SampleEntry,
 ): Promise<StoredMedia[]> {
   async function writeTemporaryFile(bytes: Uint8Array, extension: string): Promise<string> {
-    const path = `${fileStore.temporaryDirectory}/${createUuid()}.${extension}`;
+    const path = createTemporaryPath(fileStore, extension);
     await fileStore.writeBytes(path, bytes);
     return path;
   }
 
   const storedMedia: StoredMedia[] = [];
   for (const name of photos) {
-    const path = await writeTemporaryFile(await renderPhoto(name, daysAgo), 'jpg');
+    const path = await writeTemporaryFile(
+      await renderLandscapeJpeg(name, PHOTO_SIZE, daysAgo),
+      'jpg',
+    );
     storedMedia.push(await storePhoto(services, path));
     await fileStore.deletePath(path);
   }

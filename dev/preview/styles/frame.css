@@ -1,7 +1,7 @@
 .frame {
   display: flex;
   align-items: center;
-  justify-content: center;
+  justify-content: safe center;
   gap: 48px;
   height: 100%;
   color-scheme: light dark;
