@@ -4,7 +4,7 @@ import { transformAsync } from '@babel/core';
 import react from '@vitejs/plugin-react';
 import { defineConfig, type Plugin } from 'vite';
 
-import { createPdfPlugin } from './chromium/pdfPlugin.ts';
+import { createPdfPlugin } from './chromium/pdfPlugin.mts';
 
 const resolvePath = (path: string) => fileURLToPath(new URL(path, import.meta.url));
 
@@ -35,11 +35,11 @@ const workletsPlugin: Plugin = {
   },
 };
 
-export default defineConfig({
+export default defineConfig(({ mode }) => ({
   root: resolvePath('./preview'),
   cacheDir: resolvePath('../node_modules/.vite'),
   plugins: [workletsPlugin, react(), createPdfPlugin(resolvePath('../assets/fonts'))],
-  define: { __DEV__: 'true', global: 'globalThis' },
+  define: { __DEV__: String(mode === 'development'), global: 'globalThis' },
   resolve: { alias: { 'react-native': 'react-native-web' }, extensions: EXTENSIONS },
   optimizeDeps: {
     // Both locate a worker or a WebAssembly file relative to their own modules.
@@ -58,4 +58,4 @@ export default defineConfig({
       'Cross-Origin-Embedder-Policy': 'require-corp',
     },
   },
-});
+}));

@@ -1,4 +1,4 @@
-import { readdir } from 'node:fs/promises';
+import { readdir, rm } from 'node:fs/promises';
 import { join } from 'node:path';
 import { parseArgs } from 'node:util';
 
@@ -7,7 +7,7 @@ import { z } from 'zod';
 
 import { emulateDevice } from '../dev/chromium/devices';
 import { findAccessibilityViolations } from '../dev/chromium/findAccessibilityViolations';
-import { launchChromium } from '../dev/chromium/launchChromium';
+import { launchChromium } from '../dev/chromium/launchChromium.mts';
 import { openPreviewPage } from '../dev/chromium/openPreviewPage';
 import { startPreviewServer } from '../dev/chromium/startPreviewServer';
 import { emulateTextScale } from './screenshots/emulateTextScale';
@@ -31,6 +31,7 @@ const { values: options, positionals: nameFilters } = parseArgs({
 });
 const deviceNames = z.array(z.enum(['phone', 'small', 'tablet'])).parse(options.size);
 const colorSchemes = z.array(z.enum(['light', 'dark'])).parse(options.scheme);
+const deviceScaleFactor = z.coerce.number().positive().parse(options['pixel-ratio']);
 
 async function loadScenes(): Promise<Scene[]> {
   const fileNames = (await readdir(SCENE_DIRECTORY)).filter((name) => name.endsWith('.scenes.ts'));
@@ -48,12 +49,11 @@ async function loadScenes(): Promise<Scene[]> {
 async function captureScene(browser: Browser, url: string, scene: Scene): Promise<string[]> {
   const { page, consoleProblems } = await openPreviewPage(browser, url, {
     ...scene,
-    contextOptions: {
-      deviceScaleFactor: Number(options['pixel-ratio']),
-      ...scene.contextOptions,
-    },
+    contextOptions: { deviceScaleFactor, ...scene.contextOptions },
   });
-  const violations = new Set<string>();
+  const violations: string[] = [];
+  const failurePath = join(OUTPUT_DIRECTORY, `${scene.name}-failed.png`);
+  await rm(failurePath, { force: true });
   try {
     await scene.prepare?.(page);
     await page.waitForTimeout(ANIMATION_DELAY_MS);
@@ -70,14 +70,13 @@ async function captureScene(browser: Browser, url: string, scene: Scene): Promis
         await page.screenshot({
           path: join(OUTPUT_DIRECTORY, `${scene.name}-${deviceName}-${colorScheme}${suffix}.png`),
         });
-        if (options.axe)
-          (await findAccessibilityViolations(page)).forEach((text) => violations.add(text));
+        if (options.axe) violations.push(...(await findAccessibilityViolations(page)));
       }
     }
     return [...consoleProblems, ...violations];
   } catch (error) {
-    await page.screenshot({ path: join(OUTPUT_DIRECTORY, `${scene.name}-failed.png`) });
-    return [String(error), ...consoleProblems];
+    await page.screenshot({ path: failurePath });
+    return [String(error), ...consoleProblems, ...violations];
   } finally {
     await page.context().close();
   }

@@ -3,7 +3,7 @@ import { join } from 'node:path';
 
 import type { Page } from 'playwright-core';
 
-import { launchChromium } from '../dev/chromium/launchChromium';
+import { launchChromium } from '../dev/chromium/launchChromium.mts';
 import { openPreviewPage } from '../dev/chromium/openPreviewPage';
 import { CARD_SAMPLES, downloadCard, openShareCard } from '../dev/chromium/shareCard';
 import { startPreviewServer } from '../dev/chromium/startPreviewServer';

@@ -6,19 +6,20 @@ export interface PreviewServer {
 }
 
 /**
- * Serves a development build of the preview on a free port. One bundle loads several times faster
- * than the dev server's modules, and every test and scene loads it into an empty profile.
+ * Serves a build of the preview on a free port. One bundle loads several times faster than the dev
+ * server's modules. React reports warnings only in 'development' mode, and is much slower in it.
  */
-export async function startPreviewServer(): Promise<PreviewServer> {
-  // React reports its warnings only in this mode.
-  process.env.NODE_ENV = 'development';
+export async function startPreviewServer(
+  mode: 'development' | 'production' = 'development',
+): Promise<PreviewServer> {
+  process.env.NODE_ENV = mode;
   const { build, preview } = await import('vite');
   const config = {
     configFile: resolve('dev/vite.config.mts'),
-    mode: 'development',
+    mode,
     logLevel: 'error',
     build: {
-      outDir: resolve('build/preview'),
+      outDir: resolve(`build/preview-${mode}`),
       emptyOutDir: true,
       minify: false,
       reportCompressedSize: false,

@@ -1,7 +1,7 @@
 import { AppError } from '../../src/core/errors';
 import type { PdfRenderer } from '../../src/core/platform/PdfRenderer';
 import type { DevFileStore } from '../fakeFileStore';
-import { PDF_ENDPOINT, type PdfRequest } from './pdfRequest';
+import { PDF_ENDPOINT, type PdfRequest } from './pdfRequest.mts';
 
 export function createBrowserPdfRenderer(fileStore: DevFileStore): PdfRenderer {
   return {

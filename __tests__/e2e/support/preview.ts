@@ -1,6 +1,6 @@
 import type { Browser } from 'playwright-core';
 
-import { launchChromium } from '../../../dev/chromium/launchChromium';
+import { launchChromium } from '../../../dev/chromium/launchChromium.mts';
 import {
   openPreviewPage,
   type PreviewOptions,

@@ -5,6 +5,24 @@ import { type Browser, chromium } from 'playwright-core';
 
 const EXECUTABLE_NAMES = ['chromium', 'chromium-browser', 'google-chrome'];
 
+/** Replaces Playwright's own list, so it repeats the entries that matter here. */
+const DISABLED_FEATURES = [
+  // Drops input events for a moment after each navigation.
+  'PaintHolding',
+  // These send background requests.
+  'AimEnabled',
+  'MediaRouter',
+  'NetworkTimeServiceQuerying',
+  'OptimizationHints',
+  'PreconnectToSearch',
+  // Even headless, each new window loads these toolbar pages in a renderer process of their own.
+  'InitialWebUI',
+  'PreloadTopChromeWebUI',
+  'WebUIOmniboxAimPopup',
+  'WebUIOmniboxFullPopup',
+  'WebUIOmniboxPopup',
+];
+
 function findExecutablePath(): string {
   const directories = process.env.PATH?.split(delimiter) ?? [];
   const executablePath =
@@ -23,6 +41,6 @@ function findExecutablePath(): string {
 export function launchChromium(): Promise<Browser> {
   return chromium.launch({
     executablePath: findExecutablePath(),
-    args: ['--font-render-hinting=none'],
+    args: ['--font-render-hinting=none', `--disable-features=${DISABLED_FEATURES.join(',')}`],
   });
 }

@@ -3,8 +3,8 @@ import { json } from 'node:stream/consumers';
 
 import type { Connect, Plugin } from 'vite';
 
-import { PDF_ENDPOINT, type PdfRequest } from '../preview/pdfRequest.ts';
-import { launchChromium } from './launchChromium.ts';
+import { PDF_ENDPOINT, type PdfRequest } from '../preview/pdfRequest.mts';
+import { launchChromium } from './launchChromium.mts';
 
 /** Stands in for the app bundle. Every request is answered locally, so it is never resolved. */
 const BUNDLE_URL = 'http://bundle.invalid/';
