@@ -3,6 +3,7 @@ import { createRoot } from 'react-dom/client';
 import { App } from '../../src/app/App';
 import type { Services } from '../../src/core/services';
 import { DevPanel } from '../panel/DevPanel';
+import { loadLargeJournal } from '../sampleJournal/loadLargeJournal';
 import { loadSampleJournal } from '../sampleJournal/loadSampleJournal';
 import { adaptWebEditor } from './adaptWebEditor';
 import { openBrowserHost } from './browserHost';
@@ -35,6 +36,7 @@ function publishServices(services: Services): void {
     dependencies,
     services,
     loadSampleJournal: () => loadSampleJournal(services, dependencies.fileStore),
+    loadLargeJournal: (entryCount) => loadLargeJournal(services, entryCount),
   };
   panelRoot?.render(<DevPanel dependencies={dependencies} services={services} />);
 }
