@@ -2,17 +2,17 @@ import { type ReactElement, useEffect, useReducer } from 'react';
 
 import type { Services } from '../../src/core/services';
 import { AppControls } from './AppControls';
-import { ClockControls } from './ClockControls';
-import { JournalControls } from './JournalControls';
-import { PermissionControls } from './PermissionControls';
-import { AttachmentControls } from './AttachmentControls';
-import { CameraControls } from './CameraControls';
-import { ShareControls } from './ShareControls';
-import { BillingControls } from './BillingControls';
-import { CloudControls } from './CloudControls';
-import { ReminderControls } from './ReminderControls';
 import { AppLockControls } from './AppLockControls';
+import { AttachmentControls } from './AttachmentControls';
+import { BillingControls } from './BillingControls';
+import { CameraControls } from './CameraControls';
+import { ClockControls } from './ClockControls';
+import { CloudControls } from './CloudControls';
+import { JournalControls } from './JournalControls';
 import type { PanelProps } from './PanelProps';
+import { PermissionControls } from './PermissionControls';
+import { ReminderControls } from './ReminderControls';
+import { ShareControls } from './ShareControls';
 
 const REFRESH_INTERVAL_MS = 500;
 
