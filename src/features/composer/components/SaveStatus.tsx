@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 
 import { AppText } from '../../../components/AppText';
 import { Banner } from '../../../components/Banner';
@@ -46,12 +46,14 @@ export function SaveStatus({ session }: SaveStatusProps): ReactElement {
         )}
       </View>
       {saveErrorCode && (
-        <Banner
-          tone="error"
-          icon="alert-circle-outline"
-          text={t('journal.composer.saveFailed', { reason: t(`errors.${saveErrorCode}`) })}
-          action={{ label: t('ui.retry'), onPress: session.save }}
-        />
+        <ScrollView alwaysBounceVertical={false} style={styles.banner}>
+          <Banner
+            tone="error"
+            icon="alert-circle-outline"
+            text={t('journal.composer.saveFailed', { reason: t(`errors.${saveErrorCode}`) })}
+            action={{ label: t('ui.retry'), onPress: session.save }}
+          />
+        </ScrollView>
       )}
     </View>
   );
@@ -65,5 +67,7 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'space-between',
   },
+  // At a large text size the banner would leave no room for the editor above the keyboard.
+  banner: { flexGrow: 0, maxHeight: 150 },
   savedMark: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
 });

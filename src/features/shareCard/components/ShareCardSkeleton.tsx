@@ -1,17 +1,19 @@
 import type { ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 
 import { Skeleton } from '../../../components/Skeleton';
 import { SkeletonGroup } from '../../../components/SkeletonGroup';
 import { CARD_SIZE } from '../../../core/cards/cardGeometry';
 import { layout, spacing } from '../../../theme';
 
-const CARD_SCALE = 0.42;
+const CARD_HEIGHT_RATIO = 0.52;
 
 export function ShareCardSkeleton(): ReactElement {
+  const cardHeight = useWindowDimensions().height * CARD_HEIGHT_RATIO;
+
   return (
     <SkeletonGroup style={styles.skeleton}>
-      <Skeleton width={CARD_SIZE.width * CARD_SCALE} height={CARD_SIZE.height * CARD_SCALE} />
+      <Skeleton width={(cardHeight * CARD_SIZE.width) / CARD_SIZE.height} height={cardHeight} />
       <Skeleton width="70%" height={spacing.xxxl} />
       <Skeleton height={2 * layout.buttonHeight} />
     </SkeletonGroup>
