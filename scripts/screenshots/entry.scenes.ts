@@ -46,6 +46,9 @@ export const scenes: Scene[] = [
     async prepare(page) {
       await openNewEntry(page, LONG_TEXT);
       await pressButton(page, 'Edit');
+      await pressButton(page, 'Photo');
+      await pressButton(page, 'Choose from library');
+      await page.getByRole('button', { name: 'View photo' }).waitFor();
     },
   },
   {

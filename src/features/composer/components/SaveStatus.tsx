@@ -9,7 +9,7 @@ import type { EditSession } from '../../../core/journal/editSession';
 import { useFormatters } from '../../../hooks/useFormatters';
 import { useObservableSelector } from '../../../hooks/useObservable';
 import type { Entry } from '../../../models/Entry';
-import { layout, spacing } from '../../../theme';
+import { layout, radii, spacing } from '../../../theme';
 
 interface SaveStatusProps {
   session: EditSession;
@@ -68,6 +68,6 @@ const styles = StyleSheet.create({
     justifyContent: 'space-between',
   },
   // At a large text size the banner would leave no room for the editor above the keyboard.
-  banner: { flexGrow: 0, maxHeight: 150 },
+  banner: { flexGrow: 0, maxHeight: 150, borderRadius: radii.tile },
   savedMark: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
 });
