@@ -36,7 +36,7 @@ export const scenes: Scene[] = [
     name: 'settings-scrolled',
     async prepare(page) {
       await openSettings(page);
-      await page.getByText('Delete all entries').scrollIntoViewIfNeeded();
+      await page.getByRole('button', { name: 'Delete all entries' }).scrollIntoViewIfNeeded();
     },
   },
   {

@@ -13,23 +13,23 @@ interface ScreenTitleProps {
 /** The large serif title at the top of a screen's content. */
 export function ScreenTitle({ title, overline, trailing }: ScreenTitleProps): ReactElement {
   return (
-    <View style={styles.row}>
-      <View style={styles.text}>
-        {overline !== undefined && (
-          <AppText
-            variant="overline"
-            color="onSurfaceVariant"
-            maxFontSizeMultiplier={1.3}
-            style={styles.overline}
-          >
-            {overline}
-          </AppText>
-        )}
-        <AppText variant="title" role="heading">
+    <View>
+      {overline !== undefined && (
+        <AppText
+          variant="overline"
+          color="onSurfaceVariant"
+          maxFontSizeMultiplier={1.6}
+          style={styles.overline}
+        >
+          {overline}
+        </AppText>
+      )}
+      <View style={styles.row}>
+        <AppText variant="title" role="heading" style={styles.title}>
           {title}
         </AppText>
+        {trailing}
       </View>
-      {trailing}
     </View>
   );
 }
@@ -42,6 +42,6 @@ const styles = StyleSheet.create({
     justifyContent: 'space-between',
     columnGap: spacing.sm,
   },
-  text: { flexShrink: 1 },
+  title: { flexShrink: 1 },
   overline: { marginBottom: spacing.xs },
 });

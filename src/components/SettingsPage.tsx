@@ -27,7 +27,7 @@ export function SettingsPage({ title, intro, footer, children }: SettingsPagePro
       }
       footer={footer}
       onScroll={({ nativeEvent }) =>
-        setIsTitleScrolledOut(nativeEvent.contentOffset.y > typography.title.fontSize)
+        setIsTitleScrolledOut(nativeEvent.contentOffset.y > typography.title.lineHeight / 2)
       }
     >
       <ScreenTitle title={title} />

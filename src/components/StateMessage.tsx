@@ -1,6 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
 
+import { useAnnouncement } from '../hooks/useAnnouncement';
 import { type IconName, spacing } from '../theme';
 import { AppText } from './AppText';
 import { Button } from './Button';
@@ -35,6 +36,8 @@ export function StateMessage({
   style,
 }: StateMessageProps): ReactElement {
   const drawing = KIND_DRAWINGS[kind];
+  useAnnouncement(kind === 'error' || kind === 'success' ? title : null);
+
   return (
     <View style={[styles.container, style]}>
       <Ring progress={drawing.progress} tone={drawing.tone} size={88}>

@@ -5,6 +5,9 @@ import { useAnnouncement } from '../hooks/useAnnouncement';
 import { radii, spacing, typography, useAppTheme } from '../theme';
 import { AppText } from './AppText';
 
+/** The label and the note share the space above the keyboard with the field. */
+const MAX_CAPTION_SCALE = 1.4;
+
 interface TextFieldProps extends Omit<TextInputProps, 'style' | 'onFocus'> {
   label: string;
   error?: string;
@@ -26,7 +29,12 @@ export function TextField({
 
   return (
     <View style={styles.field}>
-      <AppText variant="captionStrong" color="onSurfaceVariant" aria-hidden>
+      <AppText
+        variant="captionStrong"
+        color="onSurfaceVariant"
+        maxFontSizeMultiplier={MAX_CAPTION_SCALE}
+        aria-hidden
+      >
         {label}
       </AppText>
       <TextInput
@@ -51,6 +59,7 @@ export function TextField({
       {note !== undefined && (
         <AppText
           variant="caption"
+          maxFontSizeMultiplier={MAX_CAPTION_SCALE}
           color={error ? 'error' : 'onSurfaceVariant'}
           role={error ? 'alert' : undefined}
         >

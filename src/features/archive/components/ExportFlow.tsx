@@ -8,7 +8,7 @@ import { Skeleton } from '../../../components/Skeleton';
 import { SkeletonGroup } from '../../../components/SkeletonGroup';
 import { StateMessage } from '../../../components/StateMessage';
 import type { PreparedExport, TaskOptions } from '../../../core/archive/archiveTypes';
-import { type IconName, radii, spacing } from '../../../theme';
+import { type IconName, spacing } from '../../../theme';
 import { useJournalExtentQuery } from '../hooks/archiveQueries';
 import { useArchiveTask } from '../hooks/useArchiveTask';
 import { ExportResult } from './ExportResult';
@@ -64,7 +64,7 @@ export function ExportFlow({
         <View style={styles.skeleton}>
           <SkeletonGroup>
             <Skeleton height={18} width="80%" />
-            <Skeleton height={200} radius={radii.card} />
+            <Skeleton height={200} />
           </SkeletonGroup>
         </View>
       </SettingsPage>

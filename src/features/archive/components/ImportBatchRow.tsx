@@ -7,9 +7,8 @@ import { PressableOpacity } from '../../../components/PressableOpacity';
 import { RowContent } from '../../../components/RowContent';
 import { formatDayRange } from '../../../core/archive/formatDayRange';
 import type { ImportBatch } from '../../../core/archive/import/importBatches';
-import { getLocalDayKey } from '../../../core/time/wallClock';
 import { useFormatters } from '../../../hooks/useFormatters';
-import { useToday } from '../../../hooks/useToday';
+import { useTimestampFormatter } from '../../../hooks/useTimestampFormatter';
 import { layout } from '../../../theme';
 
 interface ImportBatchRowProps {
@@ -20,12 +19,9 @@ interface ImportBatchRowProps {
 export function ImportBatchRow({ batch, onRemove }: ImportBatchRowProps): ReactElement {
   const { t } = useTranslation();
   const formatters = useFormatters();
-  const { timeZone } = useToday();
+  const formatTimestamp = useTimestampFormatter();
   const entries = t('archive.entryCount', { count: batch.entryCount });
-  const importDate = formatters.formatDate(
-    getLocalDayKey(batch.importedAt, timeZone),
-    'shortDayMonthYear',
-  );
+  const importDate = formatTimestamp(batch.importedAt, 'shortDayMonthYear');
   return (
     <RowContent
       label={entries}

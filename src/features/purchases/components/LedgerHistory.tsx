@@ -6,8 +6,8 @@ import { RowContent } from '../../../components/RowContent';
 import { SettingsRow } from '../../../components/SettingsRow';
 import { SettingsSection } from '../../../components/SettingsSection';
 import { useFormatters } from '../../../hooks/useFormatters';
+import { useTimestampFormatter } from '../../../hooks/useTimestampFormatter';
 import { useLedgerRowsQuery } from '../hooks/purchaseQueries';
-import { useTimestampFormatter } from '../hooks/useTimestampFormatter';
 import { formatDelta } from '../services/formatCredits';
 import { LoadFailureCard } from './LoadFailureCard';
 

@@ -8,8 +8,8 @@ import { Button } from '../../../components/Button';
 import { getGraceEndsAt } from '../../../core/billing/proStatus';
 import { useObservable } from '../../../hooks/useObservable';
 import { useServices } from '../../../hooks/useServices';
+import { useTimestampFormatter } from '../../../hooks/useTimestampFormatter';
 import { useToast } from '../../../hooks/useToast';
-import { useTimestampFormatter } from '../hooks/useTimestampFormatter';
 import { PaywallLayout } from './PaywallLayout';
 import { PaywallLinks } from './PaywallLinks';
 
