@@ -85,9 +85,6 @@ describe('RichText', () => {
 });
 
 describe('ConfirmDialog', () => {
-  beforeEach(() => jest.useFakeTimers());
-  afterEach(() => jest.useRealTimers());
-
   it('is cancelled by the escape gesture of VoiceOver', () => {
     const onCancel = jest.fn();
     renderThemed(
