@@ -7,10 +7,10 @@ export async function findAccessibilityViolations(page: Page): Promise<string[]>
   const { violations } = await page.evaluate<axe.AxeResults>(`axe.run({
     runOnly: ['wcag2a', 'wcag2aa', 'wcag21a', 'wcag21aa', 'wcag22aa'],
     rules: ${JSON.stringify({
-      // These test the browser's keyboard focus order, which says nothing about VoiceOver.
-      'aria-hidden-focus': { enabled: false },
+      // Asks for a browser tab stop. VoiceOver scrolls any ScrollView.
       'scrollable-region-focusable': { enabled: false },
-      // iOS reads a row's secondary text as its hint, which this rule does not count.
+      // Expects all visible text in the name. A row's secondary text is its hint instead, and the
+      // ring's name spells out its digits.
       'label-content-name-mismatch': { enabled: false },
     })},
   })`);
