@@ -48,3 +48,10 @@
   height: 5px;
   background: rgb(128 128 128 / 70%);
 }
+
+/* The frame is chosen at load, so it stays when the window narrows afterwards. */
+@media (width < 700px) {
+  #panel {
+    display: none;
+  }
+}
