@@ -9,7 +9,7 @@ export interface FakeGeolocation extends Geolocation {
   readonly behavior: MutableObservable<GeolocationBehavior>;
 }
 
-export const FAKE_POSITION: Position = { lat: 51.5074, lon: -0.1278, accuracyM: 35 };
+const FAKE_POSITION: Position = { lat: 51.5074, lon: -0.1278, accuracyM: 35 };
 export const SLOW_POSITION_DELAY_MS = 3000;
 
 export function createFakeGeolocation(clock: Clock): FakeGeolocation {
