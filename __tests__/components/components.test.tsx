@@ -85,6 +85,9 @@ describe('RichText', () => {
 });
 
 describe('ConfirmDialog', () => {
+  // Stops the opening animation, whose next frame would render outside `act`.
+  afterEach(() => screen.unmount());
+
   it('is cancelled by the escape gesture of VoiceOver', () => {
     const onCancel = jest.fn();
     renderThemed(
