@@ -24,5 +24,9 @@ module.exports = {
   setupFilesAfterEnv: ['<rootDir>/__tests__/support/setupJest.js'],
   transform: { '\\.ttf$': '@react-native/jest-preset/jest/assetFileTransformer.js' },
   transformIgnorePatterns: [`/node_modules/(?!${TRANSFORMED_PACKAGES.join('|')})`],
+  // The default leaves one core idle, which on two cores means no parallelism.
+  maxWorkers: '100%',
+  // Global lookups are slow in Jest's sandbox.
+  sandboxInjectedGlobals: ['Math'],
   testTimeout: 60_000,
 };

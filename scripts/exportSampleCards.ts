@@ -3,9 +3,10 @@ import { join } from 'node:path';
 
 import type { Page } from 'playwright-core';
 
+import { CARD_SAMPLES } from '../dev/chromium/cardSamples';
 import { launchChromium } from '../dev/chromium/launchChromium.mts';
 import { openPreviewPage } from '../dev/chromium/openPreviewPage';
-import { CARD_SAMPLES, downloadCard, openShareCard } from '../dev/chromium/shareCard';
+import { downloadCard, openShareCard } from '../dev/chromium/shareCard';
 import { startPreviewServer } from '../dev/chromium/startPreviewServer';
 import { en } from '../src/core/i18n/en';
 import { CARD_STYLES } from '../src/models/Settings';

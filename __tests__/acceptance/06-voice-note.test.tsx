@@ -19,7 +19,9 @@ it('shows the waveform of a ten-second recording in the entry', async () => {
 
   await emitLayout(getScrubber(), 240);
 
-  const pathData = getScrubber().findAllByType(Path).map((path) => path.props.d);
+  const pathData = getScrubber()
+    .findAllByType(Path)
+    .map((path) => path.props.d);
   const barLengths = new Set(pathData.join('').match(/v[\d.]+/g));
   expect(barLengths.size).toBeGreaterThan(10);
   expect(getScrubber()).toHaveAccessibilityValue({ text: '0:00 of 0:10' });

@@ -1,6 +1,7 @@
 import type { Page } from 'playwright-core';
 
-import { CARD_SAMPLES, downloadCard, openShareCard } from '../../dev/chromium/shareCard';
+import { CARD_SAMPLES } from '../../dev/chromium/cardSamples';
+import { downloadCard, openShareCard } from '../../dev/chromium/shareCard';
 import { CARD_SIZE, STORIES_INSET } from '../../src/core/cards/cardGeometry';
 import { CARD_COLORS } from '../../src/features/shareCard/components/cards/cardColors';
 import { readPngSize } from '../support/readPngSize';

@@ -1,5 +1,5 @@
 import { v4 as createUuid } from 'uuid';
-import type { Attachment } from '../../src/models/Attachment';
+
 import { generateEntry } from '../../dev/generateEntry';
 import {
   createNodeDevice,
@@ -9,6 +9,7 @@ import {
 } from '../../dev/node/createNodeDevice';
 import { saveLocalEntry } from '../../src/core/journal/entryRepository';
 import { type Services, startServices } from '../../src/core/services';
+import type { Attachment } from '../../src/models/Attachment';
 import { EMPTY_CONTENT, type Entry, type EntryContent } from '../../src/models/Entry';
 import type { TextMark, TextRun } from '../../src/models/RichText';
 import { flushPromises, registerCleanup } from './cleanup';

@@ -1,8 +1,4 @@
-import {
-  computeLockAt,
-  getLocalDayKey,
-  getUtcOffsetMinutes,
-} from '../../src/core/time/wallClock';
+import { computeLockAt, getLocalDayKey, getUtcOffsetMinutes } from '../../src/core/time/wallClock';
 
 /** Runs under Node's Intl and again under the polyfills that the phone loads. */
 export function describeWallClock() {

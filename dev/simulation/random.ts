@@ -1,4 +1,4 @@
-import { createRandom } from '../../benchmarks/generateText';
+import { createRandom } from '../createRandom';
 
 export interface Random {
   /** Both bounds are inclusive. */

@@ -1,5 +1,6 @@
+import { CARD_SAMPLES } from '../../dev/chromium/cardSamples';
 import { pressButton, waitForJournal } from '../../dev/chromium/openPreviewPage';
-import { CARD_SAMPLES, openShareCard } from '../../dev/chromium/shareCard';
+import { openShareCard } from '../../dev/chromium/shareCard';
 import { deleteOnlyEntry } from './databaseStates';
 import type { Scene } from './Scene';
 

@@ -4,7 +4,7 @@ import { createTestServices, seedEntry } from '../../support/testServices';
 async function listShownDayKeys(todayKey: string, writtenDayKeys: string[]) {
   const services = await createTestServices();
   for (const dayKey of writtenDayKeys) await seedEntry(services, `${dayKey}T12:00:00Z`);
-  return (await listOnThisDayEntries(services.database, todayKey)).map((entry) => entry.dayKey);
+  return (await listOnThisDayEntries(services.database, todayKey, 10)).map((entry) => entry.dayKey);
 }
 
 describe('listOnThisDayEntries', () => {
@@ -37,4 +37,13 @@ describe('listOnThisDayEntries', () => {
   it('is empty for an empty journal', async () => {
     expect(await listShownDayKeys('2027-01-10', [])).toEqual([]);
   });
+});
+
+it('reads only the newest maxCount entries', async () => {
+  const services = await createTestServices();
+  for (const year of [2024, 2025, 2026]) await seedEntry(services, `${year}-01-10T12:00:00Z`);
+
+  const entries = await listOnThisDayEntries(services.database, '2027-01-10', 2);
+
+  expect(entries.map((entry) => entry.dayKey)).toEqual(['2026-01-10', '2025-01-10']);
 });

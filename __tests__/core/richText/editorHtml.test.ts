@@ -8,7 +8,20 @@ import { createSnippet } from '../../../src/core/richText/snippet';
 import { getPlainText, normalizeRuns } from '../../../src/core/richText/textRuns';
 import { TEXT_MARKS } from '../../../src/models/RichText';
 
-const FRAGMENTS = ['<b>', '</p>', '&amp;', '&#39;', '"', ' ', '  ', '\t', '\u00a0', '👩‍👩‍👧', 'שלום', '公园'];
+const FRAGMENTS = [
+  '<b>',
+  '</p>',
+  '&amp;',
+  '&#39;',
+  '"',
+  ' ',
+  '  ',
+  '\t',
+  '\u00a0',
+  '👩‍👩‍👧',
+  'שלום',
+  '公园',
+];
 
 const textArbitrary = fc
   .array(fc.oneof(fc.constantFrom(...FRAGMENTS), fc.string({ unit: 'grapheme' })))

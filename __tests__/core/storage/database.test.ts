@@ -41,9 +41,11 @@ it('reports a full disk with its own code', async () => {
   const { database } = await createNotesDatabase();
   await database.query('PRAGMA max_page_count = 2');
 
-  await expect(database.query('INSERT INTO notes VALUES (zeroblob(100000))')).rejects.toMatchObject({
-    code: 'DISK_FULL',
-  });
+  await expect(database.query('INSERT INTO notes VALUES (zeroblob(100000))')).rejects.toMatchObject(
+    {
+      code: 'DISK_FULL',
+    },
+  );
 });
 
 it('leaves the data and the version unchanged when a migration fails', async () => {
@@ -59,7 +61,10 @@ it('leaves the data and the version unchanged when a migration fails', async () 
 
 it.each(MIGRATIONS.map((_, index) => index))('upgrades from schema version %d', async (version) => {
   const { sqlite } = createTestDevice();
-  await migrateDatabase(createDatabase(await sqlite.openConnection()), MIGRATIONS.slice(0, version));
+  await migrateDatabase(
+    createDatabase(await sqlite.openConnection()),
+    MIGRATIONS.slice(0, version),
+  );
 
   const database = await openDatabase(sqlite.openConnection);
 

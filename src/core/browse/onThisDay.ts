@@ -7,12 +7,13 @@ import { findJournalRange } from './calendar';
 import { addMonthsToKey, getLastDayKey, getYear } from './monthKey';
 
 function listAnniversaryDayKeys(todayKey: DayKey, firstYear: number): DayKey[] {
-  const monthKey = toMonthKey(todayKey);
-  const isLastOfShortFebruary = todayKey.endsWith('-02-28') && getLastDayKey(monthKey) === todayKey;
-  const daySuffixes = isLastOfShortFebruary ? ['-28', '-29'] : [todayKey.slice(-3)];
-  return Array.from({ length: Math.max(0, getYear(todayKey) - firstYear) }, (_, index) =>
-    addMonthsToKey(monthKey, -12 * (index + 1)),
-  ).flatMap((earlierMonthKey) => daySuffixes.map((suffix) => earlierMonthKey + suffix));
+  const isLastOfShortFebruary =
+    todayKey.endsWith('-02-28') && getLastDayKey(toMonthKey(todayKey)) === todayKey;
+  const suffixes = isLastOfShortFebruary ? ['-02-28', '-02-29'] : [todayKey.slice(4)];
+  const yearCount = Math.max(0, getYear(todayKey) - firstYear);
+  return Array.from({ length: yearCount }, (_, index) => firstYear + index).flatMap((year) =>
+    suffixes.map((suffix) => `${year}${suffix}`),
+  );
 }
 
 /** The same day of the previous month, or that month's last day when it is shorter. */
@@ -22,22 +23,32 @@ function getMonthAgoDayKey(todayKey: DayKey): DayKey {
   return dayKey <= getLastDayKey(monthKey) ? dayKey : getLastDayKey(monthKey);
 }
 
-function listEntriesOfDays(reader: SqlReader, dayKeys: DayKey[]): Promise<Entry[]> {
+function listEntriesOfDays(
+  reader: SqlReader,
+  dayKeys: DayKey[],
+  maxCount: number,
+): Promise<Entry[]> {
   return queryEntries(
     reader,
     `WHERE day_key IN (SELECT value FROM json_each(?)) AND ${IS_VISIBLE}
-     ORDER BY day_key DESC, created_at DESC`,
-    [JSON.stringify(dayKeys)],
+     ORDER BY day_key DESC, created_at DESC LIMIT ?`,
+    [JSON.stringify(dayKeys), maxCount],
   );
 }
 
 /** The entries from this date in earlier years, or else from a month ago. Newest first. */
-export async function listOnThisDayEntries(reader: SqlReader, todayKey: DayKey): Promise<Entry[]> {
+export async function listOnThisDayEntries(
+  reader: SqlReader,
+  todayKey: DayKey,
+  maxCount: number,
+): Promise<Entry[]> {
   const journalRange = await findJournalRange(reader);
   if (!journalRange) return [];
   const anniversaryDayKeys = listAnniversaryDayKeys(todayKey, getYear(journalRange.firstDayKey));
-  const entries = await listEntriesOfDays(reader, anniversaryDayKeys);
-  return entries.length > 0 ? entries : listEntriesOfDays(reader, [getMonthAgoDayKey(todayKey)]);
+  const entries = await listEntriesOfDays(reader, anniversaryDayKeys, maxCount);
+  return entries.length > 0
+    ? entries
+    : listEntriesOfDays(reader, [getMonthAgoDayKey(todayKey)], maxCount);
 }
 
 /** The age in years of a day that `listOnThisDayEntries` covers: 0 for the one a month ago. */

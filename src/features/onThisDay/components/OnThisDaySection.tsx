@@ -21,8 +21,12 @@ interface OnThisDaySectionProps {
 
 export function OnThisDaySection({ dayKey }: OnThisDaySectionProps): ReactElement | null {
   const { t } = useTranslation();
-  const { data: entries = [], error, refetch } = useOnThisDayQuery(dayKey);
   const [shownCount, setShownCount] = useState(INITIAL_ENTRY_COUNT);
+  const {
+    data: entries = [],
+    error,
+    refetch,
+  } = useOnThisDayQuery(dayKey, shownCount + ADDED_ENTRY_COUNT);
   const addedCount = Math.min(ADDED_ENTRY_COUNT, entries.length - shownCount);
 
   function formatAge(entry: Entry): string {

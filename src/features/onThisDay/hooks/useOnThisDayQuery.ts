@@ -6,11 +6,13 @@ import { useServices } from '../../../hooks/useServices';
 import type { Entry } from '../../../models/Entry';
 import type { DayKey } from '../../../models/Time';
 
-export function useOnThisDayQuery(dayKey: DayKey): UseQueryResult<Entry[]> {
+export function useOnThisDayQuery(dayKey: DayKey, maxCount: number): UseQueryResult<Entry[]> {
   const { database } = useServices();
   return useQuery({
-    queryKey: ['entries', 'onThisDay', dayKey],
-    queryFn: () => listOnThisDayEntries(database, dayKey),
+    queryKey: ['entries', 'onThisDay', dayKey, maxCount],
+    queryFn: () => listOnThisDayEntries(database, dayKey, maxCount),
+    // Keeps the cards on screen while more load, but not across midnight.
+    placeholderData: (entries, query) => (query?.queryKey[2] === dayKey ? entries : undefined),
     enabled: useIsFocused(),
   });
 }
