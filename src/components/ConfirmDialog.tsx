@@ -3,9 +3,10 @@ import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 import Dialog from 'react-native-dialog';
 
-import { radii, spacing, useAppTheme } from '../theme';
+import { spacing } from '../theme';
 import { AppText } from './AppText';
 import { Button } from './Button';
+import { DialogCard } from './DialogCard';
 import { TextField } from './TextField';
 
 const MAX_HEIGHT_RATIO = 0.8;
@@ -40,14 +41,12 @@ export function ConfirmDialog({
   onCancel,
 }: ConfirmDialogProps): ReactElement | null {
   const { t } = useTranslation();
-  const { colors } = useAppTheme();
   const { height } = useWindowDimensions();
 
   // The library keeps its Modal presented during a 300 ms fade, and iOS refuses to present another
   // view controller meanwhile. Unmounting dismisses it at once, so `onConfirm` can navigate.
   if (!visible) return null;
 
-  const surfaceStyle = { backgroundColor: colors.surface };
   const maxHeightRatio = input ? MAX_HEIGHT_RATIO_ABOVE_KEYBOARD : MAX_HEIGHT_RATIO;
   const requestClose = () => {
     if (!isBusy) onCancel();
@@ -59,13 +58,13 @@ export function ConfirmDialog({
       onBackdropPress={requestClose}
       onRequestClose={requestClose}
       keyboardVerticalOffset={spacing.md}
-      contentStyle={[styles.dialog, surfaceStyle, { borderColor: colors.outlineVariant }]}
-      blurStyle={surfaceStyle}
+      contentStyle={[styles.container, styles.transparent]}
+      blurStyle={styles.transparent}
       headerStyle={styles.emptyHeader}
     >
-      <View
+      <DialogCard
         onAccessibilityEscape={requestClose}
-        style={[styles.content, { maxHeight: height * maxHeightRatio }]}
+        style={{ maxHeight: height * maxHeightRatio }}
       >
         <ScrollView
           alwaysBounceVertical={false}
@@ -110,23 +109,16 @@ export function ConfirmDialog({
             />
           )}
         </View>
-      </View>
+      </DialogCard>
     </Dialog.Container>
   );
 }
 
 const styles = StyleSheet.create({
-  dialog: {
-    width: 320,
-    padding: 0,
-    borderRadius: radii.sheet,
-    borderWidth: 1,
-    // The library's fixed backdrop is too faint to separate a dark dialog from the screen.
-    boxShadow: '0 12px 64px rgba(0, 0, 0, 0.45)',
-  },
+  container: { width: 320, padding: 0, overflow: 'visible' },
+  transparent: { backgroundColor: 'transparent' },
   emptyHeader: { margin: 0 },
   // Only the text scrolls, so that the field and the buttons stay visible at large text sizes.
   scroll: { flexGrow: 0 },
-  content: { padding: spacing.xl, paddingTop: spacing.xxl, gap: spacing.lg },
   group: { gap: spacing.sm },
 });
