@@ -1,7 +1,10 @@
 import { openPreview, pressButton } from './support/preview';
 
 it('fades a dialog in under Reduce Motion', async () => {
-  const page = await openPreview({ contextOptions: { reducedMotion: 'reduce' } });
+  const page = await openPreview(
+    { contextOptions: { reducedMotion: 'reduce' } },
+    /^\[Reanimated\] Reduced motion setting is enabled/,
+  );
   await pressButton(page, 'Settings');
   const opacities = page.evaluate(async () => {
     const samples: string[] = [];

@@ -9,7 +9,7 @@ import {
 
 export { pressButton, waitForJournal } from '../../../dev/chromium/openPreviewPage';
 
-const openPages: PreviewPage[] = [];
+const openPages: (PreviewPage & { expectedWarning?: RegExp })[] = [];
 let browser: Browser;
 
 beforeAll(async () => {
@@ -17,16 +17,20 @@ beforeAll(async () => {
 });
 
 afterEach(async () => {
-  const consoleProblems = openPages.splice(0).flatMap((preview) => preview.consoleProblems);
+  const consoleProblems = openPages
+    .splice(0)
+    .flatMap(({ consoleProblems, expectedWarning }) =>
+      consoleProblems.filter((message) => !expectedWarning?.test(message)),
+    );
   await Promise.all(browser.contexts().map((context) => context.close()));
   expect(consoleProblems).toEqual([]);
 });
 
 afterAll(() => browser.close());
 
-/** Opens the preview in an empty profile. A console error or warning fails the test. */
-export async function openPreview(options: PreviewOptions = {}) {
+/** Opens the preview in an empty profile. An unexpected console warning fails the test. */
+export async function openPreview(options: PreviewOptions = {}, expectedWarning?: RegExp) {
   const preview = await openPreviewPage(browser, process.env.PREVIEW_URL!, options);
-  openPages.push(preview);
+  openPages.push({ ...preview, expectedWarning });
   return preview.page;
 }
