@@ -13,7 +13,7 @@ import { AppText } from './AppText';
 const MIN_DURATION_MS = 3000;
 const DURATION_PER_CHARACTER_MS = 70;
 
-/** Shows the current toast below the header, where the keyboard cannot cover it. */
+/** Shows the current toast over the header, clear of the keyboard and of the text being read. */
 export function ToastHost(): ReactElement | null {
   const { colors } = useAppTheme();
   const { clock } = useDependencies();
@@ -33,7 +33,7 @@ export function ToastHost(): ReactElement | null {
 
   return (
     <FullWindowOverlay unstable_accessibilityContainerViewIsModal={false}>
-      <View style={[styles.window, { height, paddingTop: insets.top + layout.buttonHeight }]}>
+      <View style={[styles.window, { height, paddingTop: insets.top + spacing.xs }]}>
         <Animated.View
           entering={FadeIn}
           style={[styles.toast, { backgroundColor: colors.inverseSurface }]}
