@@ -1,7 +1,27 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import type { ReactTestInstance } from 'react-test-renderer';
 
-import { pressButton, runAndFlush } from './renderApp';
+import { listDayEntries } from '../../src/core/journal/entryRepository';
+import { pressButton, renderApp, runAndFlush } from './renderApp';
+
+export const BEFORE_LOCK = '2027-01-10T19:58:00Z';
+
+export async function openComposer(now?: string) {
+  const app = await renderApp({ now });
+  await pressButton('New entry');
+  const getStoredEntry = async () => (await listDayEntries(app.services.database, '2027-01-10'))[0];
+  return { ...app, getStoredEntry };
+}
+
+export function queryButton(name: string | RegExp) {
+  return screen.queryByRole('button', { name });
+}
+
+/** Emits what the native sheet emits for a swipe down. */
+export function swipeSheetDown(eventName: 'dismissed' | 'nativeDismissCancelled') {
+  const sheet = screen.UNSAFE_root.findAllByProps({ stackPresentation: 'formSheet' }).at(-1)!;
+  return runAndFlush(() => fireEvent(sheet, eventName, { nativeEvent: { dismissCount: 1 } }));
+}
 
 /** From the Composer: opens the recorder and starts recording. */
 export async function startVoiceNote() {

@@ -296,7 +296,7 @@ describe('archive variants', () => {
   });
 });
 
-describe('rule 33', () => {
+describe('an import batch', () => {
   it('keeps 400 entries when they are imported twice', async () => {
     const archive = createDayOneZip(createEntries(400));
     const { services } = await importArchive(archive);
